@@ -1,0 +1,44 @@
+import { inspectPayload } from "@/test/inspectPayload";
+import { summarizePayload } from "./payload";
+
+const inspectUrl = (url) => inspectPayload("url", { url });
+
+it.each([
+	["example.com/Menu?t=4#Drinks", "https://example.com/Menu?t=4#Drinks"],
+	["example.com:8443/menu", "https://example.com:8443/menu"],
+	["host:8443/x", "https://host:8443/x"],
+	["//example.com", "https://example.com"],
+	["HTTPS://example.com/AbC", "https://example.com/AbC"],
+	["example.com/go?to=https://example.org", "https://example.com/go?to=https://example.org"],
+	[" https://example.com/menu\n", "https://example.com/menu"],
+	["\u200Ehttps://example.com/menu\u200B ", "https://example.com/menu"],
+	["bücher.example/straße", "https://bücher.example/straße"],
+	["example.com/tea menu", "https://example.com/tea%20menu"],
+	["geo:51.5,-0.12", "geo:51.5,-0.12"],
+	["sms:12345", "sms:12345"],
+])("encodes %j as %s", (url, expectedText) => {
+	expect(inspectUrl(url).text).toBe(expectedText);
+});
+
+it("stores the URL as typed", () => {
+	expect(inspectUrl("HTTPS://example.com/a b").payload.url).toBe("HTTPS://example.com/a b");
+});
+
+it.each([
+	["", "urlRequired"],
+	["https://", "urlRequired"],
+	["geo:", "urlRequired"],
+	["https//example.com", "urlMalformed"],
+	["http:/example.com", "urlMalformed"],
+	["https://https://example.com", "urlMalformed"],
+	["my shop.example", "urlMalformed"],
+	["example.com/a\nb", "urlHasLineBreak"],
+])("rejects %j with %s", (url, expectedCode) => {
+	expect(inspectUrl(url).errorCodes).toEqual([expectedCode]);
+});
+
+it("leaves credentials out of the summary", () => {
+	const url = "https://sam:secret@example.com/menu";
+
+	expect(summarizePayload("url", { url })).toBe("example.com/menu");
+});

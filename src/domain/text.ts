@@ -1,0 +1,56 @@
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
+/** Zero-width and direction marks, which text copied from other apps often carries. */
+const INVISIBLE_MARKS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+export const LINE_BREAKS = /\r\n|\r|\n/g;
+
+export function countCodePoints(text: string): number {
+	return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
+}
+
+export function encodeUtf8(text: string): Uint8Array {
+	return new TextEncoder().encode(text);
+}
+
+export function hasOuterWhitespace(text: string): boolean {
+	return text !== text.trim();
+}
+
+export function removeInvisibleMarks(text: string): string {
+	return text.replace(INVISIBLE_MARKS, "");
+}
+
+/** True for a lone surrogate, or for U+FFFD, which a decoder substitutes for invalid bytes. */
+export function hasBrokenCharacter(text: string): boolean {
+	return /[\uD800-\uDFFF\uFFFD]/.test(text.replace(SURROGATE_PAIR, ""));
+}
+
+/** True for a control character other than tab, CR and LF. */
+export function hasControlCharacter(text: string): boolean {
+	return /\p{Cc}/u.test(text.replace(/[\t\r\n]/g, ""));
+}
+
+/** Maps full-width ASCII variants, and the decimal digits of every script, to ASCII. */
+export function convertDigitsToAscii(text: string): string {
+	return text
+		.replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize("NFKC"))
+		.replace(/(?![0-9])\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
+}
+
+/** Unicode allocates decimal digits in contiguous ranges that run from 0 to 9. */
+function getDigitValue(digit: string): number {
+	const codePoint = digit.codePointAt(0) ?? 0;
+	let rangeStart = codePoint;
+	while (/\p{Nd}/u.test(String.fromCodePoint(rangeStart - 1))) rangeStart--;
+	return (codePoint - rangeStart) % 10;
+}
+
+/** Removes the whitespace, dashes and invisible marks that group a printed number. */
+export function removeDigitGrouping(text: string): string {
+	return removeInvisibleMarks(convertDigitsToAscii(text)).replace(/[\s\p{Pd}\u2212\u30FC]/gu, "");
+}
+
+export function getFirstLine(text: string): string {
+	return text.trim().split(LINE_BREAKS, 1)[0] ?? "";
+}
