@@ -17,6 +17,7 @@ export const BLACK = "#000000";
 export const WHITE = "#FFFFFF";
 
 const MIN_SCAN_CONTRAST = 3;
+export const MIN_TEXT_CONTRAST = 4.5;
 
 /** Accepts 3 or 6 hex digits, with or without "#". Returns "#RRGGBB", or null. */
 export function parseHexColor(input: string): string | null {

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { hexColorSchema } from "../colors";
 import { createSymbol, type SymbolResult } from "../symbols/createSymbol";
 import { type CodeSymbol, symbolSchema } from "../symbols/symbol";
+import { hasBrokenCharacter } from "../text";
 import type { ValidCard } from "./cardInput";
 import {
 	CARD_TYPES,
@@ -84,7 +85,8 @@ export function parseStoredCard(record: unknown): { card: Card; isRepaired: bool
 	if (!fields || !payload) return null;
 
 	const stored = storedSymbolSchema.safeParse(record).data;
-	if (stored) {
+	// A lone surrogate would make the email encoder throw.
+	if (stored && !Object.values(payload).map(String).some(hasBrokenCharacter)) {
 		const content = createContent(fields.type, payload);
 		const card = createCard({ ...fields, ...content, symbol: stored.symbol }, fields);
 		if (card.symbolChecksum === stored.symbolChecksum) return { card, isRepaired: false };

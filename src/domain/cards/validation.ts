@@ -1,3 +1,4 @@
+import type { BarcodeFormat } from "../symbols/symbol";
 import { countCodePoints, hasBrokenCharacter, hasControlCharacter } from "../text";
 
 export type ErrorCode =
@@ -59,7 +60,7 @@ export type FieldNotice = {
 	field: string;
 	code: NoticeCode;
 	/** Field values that resolve the notice. */
-	suggestion?: Record<string, string>;
+	suggestion?: { format: BarcodeFormat };
 };
 
 /** Collects what a validator finds. */

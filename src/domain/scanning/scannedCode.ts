@@ -1,9 +1,9 @@
 import { MAX_BARCODE_LENGTH } from "../cards/barcode";
-import { MAX_NAME_LENGTH } from "../cards/cardName";
+import { truncateName } from "../cards/cardName";
 import { type CardContent, summarizePayload } from "../cards/payload";
 import { MAX_TEXT_LENGTH } from "../cards/text";
 import type { SymbolFormat } from "../symbols/symbol";
-import { countCodePoints, getFirstLine, hasBrokenCharacter, hasControlCharacter } from "../text";
+import { countCodePoints, hasBrokenCharacter, hasControlCharacter } from "../text";
 import { GS1_PREFIX, parseScannedCode } from "./parseScannedCode";
 
 /** Formats that the scanner recognises and no card can draw, with their display names. */
@@ -45,7 +45,7 @@ function suggestCardName(content: CardContent): string {
 			? content.payload.value
 			: summarizePayload(content.type, content.payload);
 	const name = content.type === "url" ? summary.replace(/([^/:])[/?#].*/, "$1") : summary;
-	return [...getFirstLine(name)].slice(0, MAX_NAME_LENGTH).join("").trim();
+	return truncateName(name);
 }
 
 /** Returns the card for `code` with a suggested name, or the reason why there is none. */

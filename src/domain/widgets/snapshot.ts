@@ -27,11 +27,13 @@ export type WidgetEntry = {
 /** Everything that the Kotlin module needs to draw the widgets. SnapshotParser.kt reads it. */
 export type WidgetSnapshot = { version: number; widgets: WidgetEntry[] };
 
+export type StateMessages = { deleted: string; locked: string };
+
 type SnapshotSource = {
 	cards: Card[];
 	bindings: WidgetBinding[];
 	isPro: boolean;
-	messages: { deleted: string; locked: string };
+	messages: StateMessages;
 };
 
 export function createWidgetCode(card: Card): WidgetCode {

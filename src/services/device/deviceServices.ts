@@ -1,0 +1,29 @@
+import { loadCodeWidgetModule } from "@modules/code-widget";
+import { createMMKV } from "react-native-mmkv";
+import { emptyAdSlot } from "../adSlot";
+import type { AppServices } from "../appServices";
+import { unavailableBilling } from "../billing";
+import { createDeviceBrightness } from "./brightness";
+import { deviceClipboard } from "./clipboard";
+import { deviceSharing } from "./sharing";
+import { deviceSystem } from "./system";
+
+export function createDeviceServices(): AppServices {
+	return {
+		storage: createMMKV(),
+		widgetHost: loadCodeWidgetModule(),
+		brightness: createDeviceBrightness(),
+		sharing: deviceSharing,
+		clipboard: deviceClipboard,
+		system: deviceSystem,
+		billing: unavailableBilling,
+		adSlot: emptyAdSlot,
+		// Evaluated on first use, so that a widget tap does not wait for them.
+		get scanner() {
+			return (require("./scanner") as typeof import("./scanner")).deviceScanner;
+		},
+		get files() {
+			return (require("./files") as typeof import("./files")).deviceFiles;
+		},
+	};
+}

@@ -1,0 +1,85 @@
+import { createStore } from "zustand/vanilla";
+import { canBindWidget } from "@/domain/entitlement/limits";
+import { bindingSchema, type WidgetBinding } from "@/domain/widgets/binding";
+import type { SaveResult } from "./cardStore";
+import type { Persistence } from "./persistence";
+
+export type BindingState = {
+	bindings: WidgetBinding[];
+	/** Creates or replaces a widget's binding. Every widget is bound here. */
+	bindWidget(binding: Omit<WidgetBinding, "createdAt">): SaveResult;
+	/** Whether the plan allows `widgetId`, or a new widget when it is null. Removed widgets do not count. */
+	canBind(widgetId: number | null): boolean;
+	unbindWidget(widgetId: number): void;
+	/** Leaves the card's widgets in the "Card deleted" state. */
+	detachCard(cardId: string): void;
+	/** Removes the bindings of widgets that are no longer on the home screen. */
+	pruneBindings(): void;
+	resetBindings(): boolean;
+};
+
+type BindingStoreOptions = {
+	persistence: Persistence;
+	isPro(): boolean;
+	getPlacedWidgetIds(): number[];
+};
+
+export function createBindingStore({
+	persistence,
+	isPro,
+	getPlacedWidgetIds,
+}: BindingStoreOptions) {
+	const stored = persistence.loadList("bindings", (record) => bindingSchema.safeParse(record).data);
+
+	return createStore<BindingState>((set, get) => {
+		function commitBindings(bindings: WidgetBinding[]): boolean {
+			const isSaved = stored.save(bindings);
+			if (isSaved) set({ bindings });
+			return isSaved;
+		}
+
+		function getLiveBindings(): WidgetBinding[] {
+			const { bindings } = get();
+			try {
+				const placedIds = getPlacedWidgetIds();
+				return bindings.filter(({ widgetId }) => placedIds.includes(widgetId));
+			} catch {
+				// Without an answer, no widget may be presumed removed.
+				return bindings;
+			}
+		}
+
+		return {
+			bindings: stored.initialValue,
+			bindWidget(binding) {
+				const bindings = getLiveBindings();
+				if (!canBindWidget(isPro(), bindings, binding.widgetId)) return "limitReached";
+				const existingBinding = bindings.find(({ widgetId }) => widgetId === binding.widgetId);
+				// The oldest binding is the free one, so a clock set back must not make a new one older.
+				const createdAt =
+					existingBinding?.createdAt ??
+					Math.max(Date.now(), ...bindings.map((other) => other.createdAt + 1));
+				const otherBindings = bindings.filter((other) => other !== existingBinding);
+				return commitBindings([...otherBindings, { ...binding, createdAt }])
+					? "saved"
+					: "writeFailed";
+			},
+			canBind: (widgetId) => canBindWidget(isPro(), getLiveBindings(), widgetId),
+			unbindWidget(widgetId) {
+				commitBindings(get().bindings.filter((binding) => binding.widgetId !== widgetId));
+			},
+			detachCard(cardId) {
+				commitBindings(
+					get().bindings.map((binding) =>
+						binding.cardId === cardId ? { ...binding, cardId: null } : binding,
+					),
+				);
+			},
+			pruneBindings() {
+				const liveBindings = getLiveBindings();
+				if (liveBindings.length < get().bindings.length) commitBindings(liveBindings);
+			},
+			resetBindings: () => commitBindings([]),
+		};
+	});
+}
