@@ -1,0 +1,36 @@
+import { StyleSheet, View } from "react-native";
+import { CORNER_RADIUS } from "@/theme/metrics";
+import { useColors } from "@/theme/ThemeContext";
+import { ICONS, type IconName } from "./icons";
+
+type IconProps = { name: IconName; size?: number; color?: string };
+
+/** Decorative: the control that contains it carries the label. */
+export function Icon({ name, size = 20, color }: IconProps) {
+	const colors = useColors();
+	const Glyph = ICONS[name];
+	return (
+		<View aria-hidden>
+			<Glyph size={size} color={color ?? colors.textPrimary} strokeWidth={1.9} />
+		</View>
+	);
+}
+
+type IconBoxProps = { name: IconName; size?: number; isAccented?: boolean };
+
+export function IconBox({ name, size = 38, isAccented = false }: IconBoxProps) {
+	const colors = useColors();
+	const backgroundColor = isAccented ? colors.accentSubtle : colors.surfaceMuted;
+	const borderRadius = Math.max(CORNER_RADIUS.iconBox, size * 0.3);
+	return (
+		<View style={[styles.box, { width: size, height: size, borderRadius, backgroundColor }]}>
+			<Icon
+				name={name}
+				size={Math.round(size / 2)}
+				color={isAccented ? colors.accent : undefined}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ box: { alignItems: "center", justifyContent: "center" } });

@@ -1,0 +1,126 @@
+import {
+	BottomSheetBackdrop,
+	type BottomSheetBackdropProps,
+	type BottomSheetBackgroundProps,
+	BottomSheetModal,
+	BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
+import { STATE_TIMING } from "@/theme/motion";
+import { useColors } from "@/theme/ThemeContext";
+import { Button } from "./Button";
+import { useBottomPadding } from "./Screen";
+import { useBackHandler, useModalFocus } from "./ScreenScope";
+import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
+
+// The library's default parts carry English-only labels and the role of a slider.
+function Backdrop(props: BottomSheetBackdropProps) {
+	return (
+		<BottomSheetBackdrop
+			{...props}
+			appearsOnIndex={0}
+			disappearsOnIndex={-1}
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
+			accessibilityHint={null}
+		/>
+	);
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+	return <View style={[style, styles.background, { backgroundColor: useColors().background }]} />;
+}
+
+function Handle() {
+	return <View style={[styles.handle, { backgroundColor: useColors().borderStrong }]} />;
+}
+
+type SheetProps = {
+	title: string;
+	message?: string;
+	illustration?: ReactNode;
+	/** The label of the last button, which closes the sheet. */
+	closeLabel?: string;
+	onClose(): void;
+	children: ReactNode;
+};
+
+/** Open for as long as it is mounted. */
+export function Sheet({ title, message, illustration, closeLabel, onClose, children }: SheetProps) {
+	const { t } = useTranslation();
+	const modalRef = useRef<BottomSheetModal>(null);
+	const isMountedRef = useRef(false);
+	const topInset = useSafeAreaInsets().top + SIZES.screenMargin;
+	const paddingBottom = useBottomPadding();
+	const marginHorizontal = Math.max(0, (useWindowDimensions().width - SIZES.maxContentWidth) / 2);
+
+	useBackHandler(onClose);
+	useModalFocus();
+	useAnnouncement(title);
+	useEffect(() => {
+		isMountedRef.current = true;
+		Keyboard.dismiss();
+		modalRef.current?.present();
+		return () => {
+			isMountedRef.current = false;
+		};
+	}, []);
+
+	return (
+		<BottomSheetModal
+			ref={modalRef}
+			// The closing animation of an unmounted sheet must not close the next one.
+			onDismiss={() => isMountedRef.current && onClose()}
+			topInset={topInset}
+			animationConfigs={STATE_TIMING}
+			backdropComponent={Backdrop}
+			backgroundComponent={Background}
+			handleComponent={Handle}
+			accessible={false}
+			accessibilityRole={null}
+			accessibilityLabel={null}
+			style={{ marginHorizontal }}
+		>
+			<BottomSheetScrollView>
+				<View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+					<View style={styles.heading}>
+						{illustration}
+						<Text role="heading" variant="heading" isCentered>
+							{title}
+						</Text>
+						{message && (
+							<Text tone="textSecondary" isCentered>
+								{message}
+							</Text>
+						)}
+					</View>
+					{children}
+					<Button label={closeLabel ?? t("common.cancel")} variant="secondary" onPress={onClose} />
+				</View>
+			</BottomSheetScrollView>
+		</BottomSheetModal>
+	);
+}
+
+const styles = StyleSheet.create({
+	background: {
+		borderTopLeftRadius: CORNER_RADIUS.sheet,
+		borderTopRightRadius: CORNER_RADIUS.sheet,
+	},
+	handle: {
+		alignSelf: "center",
+		width: 36,
+		height: 4,
+		marginVertical: 10,
+		borderRadius: 2,
+		opacity: 0.5,
+	},
+	content: { gap: 10, paddingHorizontal: SIZES.screenMargin },
+	heading: { alignItems: "center", gap: 10, paddingHorizontal: 8, paddingVertical: 10 },
+});

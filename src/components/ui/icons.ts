@@ -1,0 +1,111 @@
+import ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
+import ArrowUpDownIcon from "lucide-react-native/icons/arrow-up-down";
+import BarcodeIcon from "lucide-react-native/icons/barcode";
+import BlendIcon from "lucide-react-native/icons/blend";
+import CameraOffIcon from "lucide-react-native/icons/camera-off";
+import CheckIcon from "lucide-react-native/icons/check";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
+import ClipboardPasteIcon from "lucide-react-native/icons/clipboard-paste";
+import CloudOffIcon from "lucide-react-native/icons/cloud-off";
+import CopyIcon from "lucide-react-native/icons/copy";
+import DownloadIcon from "lucide-react-native/icons/download";
+import EyeIcon from "lucide-react-native/icons/eye";
+import EyeOffIcon from "lucide-react-native/icons/eye-off";
+import FilePenIcon from "lucide-react-native/icons/file-pen";
+import FileXIcon from "lucide-react-native/icons/file-x";
+import FlashlightIcon from "lucide-react-native/icons/flashlight";
+import GripVerticalIcon from "lucide-react-native/icons/grip-vertical";
+import HeartIcon from "lucide-react-native/icons/heart";
+import ImageIcon from "lucide-react-native/icons/image";
+import InfoIcon from "lucide-react-native/icons/info";
+import LayersIcon from "lucide-react-native/icons/layers";
+import LayoutGridIcon from "lucide-react-native/icons/layout-grid";
+import LinkIcon from "lucide-react-native/icons/link";
+import LockIcon from "lucide-react-native/icons/lock";
+import MailIcon from "lucide-react-native/icons/mail";
+import Maximize2Icon from "lucide-react-native/icons/maximize-2";
+import PencilIcon from "lucide-react-native/icons/pencil";
+import PhoneIcon from "lucide-react-native/icons/phone";
+import PinIcon from "lucide-react-native/icons/pin";
+import PlusIcon from "lucide-react-native/icons/plus";
+import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
+import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
+import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
+import ScanLineIcon from "lucide-react-native/icons/scan-line";
+import SearchIcon from "lucide-react-native/icons/search";
+import SearchXIcon from "lucide-react-native/icons/search-x";
+import SettingsIcon from "lucide-react-native/icons/settings";
+import Share2Icon from "lucide-react-native/icons/share-2";
+import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
+import SparklesIcon from "lucide-react-native/icons/sparkles";
+import SquareDashedIcon from "lucide-react-native/icons/square-dashed";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
+import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
+import TypeIcon from "lucide-react-native/icons/type";
+import UploadIcon from "lucide-react-native/icons/upload";
+import UserIcon from "lucide-react-native/icons/user";
+import VibrateIcon from "lucide-react-native/icons/vibrate";
+import WalletIcon from "lucide-react-native/icons/wallet";
+import WifiIcon from "lucide-react-native/icons/wifi";
+import XIcon from "lucide-react-native/icons/x";
+
+export const ICONS = {
+	add: PlusIcon,
+	back: ArrowLeftIcon,
+	barcode: BarcodeIcon,
+	backup: DownloadIcon,
+	cameraOff: CameraOffIcon,
+	cards: LayersIcon,
+	check: CheckIcon,
+	chevron: ChevronRightIcon,
+	close: XIcon,
+	contact: UserIcon,
+	copy: CopyIcon,
+	credits: HeartIcon,
+	delete: Trash2Icon,
+	deleted: SquareDashedIcon,
+	draft: FilePenIcon,
+	dragHandle: GripVerticalIcon,
+	edit: PencilIcon,
+	email: MailIcon,
+	error: CircleAlertIcon,
+	expand: Maximize2Icon,
+	fileError: FileXIcon,
+	haptics: VibrateIcon,
+	help: CircleQuestionMarkIcon,
+	hide: EyeOffIcon,
+	importFile: UploadIcon,
+	info: InfoIcon,
+	lock: LockIcon,
+	noResults: SearchXIcon,
+	offline: CloudOffIcon,
+	paste: ClipboardPasteIcon,
+	payment: WalletIcon,
+	phone: PhoneIcon,
+	photo: ImageIcon,
+	pin: PinIcon,
+	privacy: ShieldCheckIcon,
+	pro: SparklesIcon,
+	qrCode: QrCodeIcon,
+	reorder: ArrowUpDownIcon,
+	reset: RefreshCwIcon,
+	restore: RotateCcwIcon,
+	rotate: RotateCwIcon,
+	scan: ScanLineIcon,
+	search: SearchIcon,
+	settings: SettingsIcon,
+	share: Share2Icon,
+	show: EyeIcon,
+	text: TypeIcon,
+	torch: FlashlightIcon,
+	transparency: BlendIcon,
+	url: LinkIcon,
+	warning: TriangleAlertIcon,
+	widgets: LayoutGridIcon,
+	wifi: WifiIcon,
+};
+
+export type IconName = keyof typeof ICONS;
