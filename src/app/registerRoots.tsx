@@ -1,0 +1,22 @@
+import { CONFIGURATION_COMPONENT_NAME, type ConfigurationProps } from "@modules/code-widget";
+import { registerRootComponent } from "expo";
+import type { ComponentType } from "react";
+import { AppRegistry } from "react-native";
+import type { AppServices } from "@/services/appServices";
+import { MainRoot } from "./MainRoot";
+import { type AppRuntime, createAppRuntime } from "./runtime";
+
+/** Registers the roots of MainActivity and WidgetConfigurationActivity, on one shared runtime. */
+export function registerRoots(
+	services: AppServices,
+	Root: ComponentType<{ runtime: AppRuntime }> = MainRoot,
+): void {
+	const runtime = createAppRuntime(services);
+	registerRootComponent(() => <Root runtime={runtime} />);
+	AppRegistry.registerComponent(CONFIGURATION_COMPONENT_NAME, () => {
+		// Evaluated only when that Activity starts, because it includes the editor.
+		const { ConfigurationRoot } =
+			require("./ConfigurationRoot") as typeof import("./ConfigurationRoot");
+		return (props: ConfigurationProps) => <ConfigurationRoot runtime={runtime} {...props} />;
+	});
+}

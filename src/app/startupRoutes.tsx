@@ -1,0 +1,57 @@
+import { useCallback } from "react";
+import type { Card } from "@/domain/cards/card";
+import { CardListScreen } from "@/features/card-list/CardListScreen";
+import { CardViewerScreen } from "@/features/card-viewer/CardViewerScreen";
+import { useRemainingCardCount, useServices, useStores } from "@/stores/AppContext";
+import { openPinWidget, popRoutes, type RouteProps } from "./navigation";
+
+export function CardListRoute({ navigation }: RouteProps<"cardList">) {
+	const stores = useStores();
+	const canCreateCard = useRemainingCardCount() > 0;
+	const openCard = useCallback(
+		({ id }: Card) => navigation.navigate("cardViewer", { cardId: id }),
+		[navigation],
+	);
+	const editCard = useCallback(
+		({ id, type }: Card) => navigation.navigate("cardEditor", { cardId: id, type }),
+		[navigation],
+	);
+	return (
+		<CardListScreen
+			onOpenCard={openCard}
+			onEditCard={editCard}
+			onCreateCard={() =>
+				canCreateCard
+					? navigation.navigate("cardType")
+					: navigation.navigate("upgrade", { reason: "cardLimit", next: { name: "cardType" } })
+			}
+			onResumeDraft={({ cardId, input }) =>
+				navigation.navigate("cardEditor", { cardId, type: input.type, input })
+			}
+			onAddWidget={() => openPinWidget(navigation, stores)}
+			onReorder={() => navigation.navigate("cardOrder")}
+			onUpgrade={() => navigation.navigate("upgrade", { reason: "none" })}
+			onSettings={() => navigation.navigate("settings")}
+		/>
+	);
+}
+
+export function CardViewerRoute({ navigation, route }: RouteProps<"cardViewer">) {
+	const stores = useStores();
+	const { widgetHost } = useServices();
+
+	async function closeViewer() {
+		// Leave first, so that the route below is never seen. Without an Activity there is nothing to leave.
+		if (route.params.isFromWidget) await widgetHost.moveTaskToBack().catch(() => {});
+		if (navigation.isFocused()) popRoutes(navigation, 1);
+	}
+
+	return (
+		<CardViewerScreen
+			cardId={route.params.cardId}
+			onClose={closeViewer}
+			onEdit={({ id, type }) => navigation.navigate("cardEditor", { cardId: id, type })}
+			onAddWidget={({ id }) => openPinWidget(navigation, stores, id)}
+		/>
+	);
+}
