@@ -1,0 +1,49 @@
+import type { ConfigurationProps } from "@modules/code-widget";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { WidgetSize } from "@/domain/widgets/widgetSize";
+import type { KeyValueStorage } from "@/services/appServices";
+import type { AdMode } from "./ad.fake";
+import type { BillingMode } from "./billing.fake";
+import type { ScannerMode } from "./scanner.fake";
+
+const STORAGE_KEY = "state";
+
+/** The simulated phone and store account. It outlives the app's process and its data. */
+const DEFAULT_STATE = {
+	billingMode: "succeed" as BillingMode,
+	ownsPro: false,
+	adMode: "banner" as AdMode,
+	scannerMode: "wifi" as ScannerMode,
+	isPinSupported: true,
+	isDiskFull: false,
+	isWidgetHostFailing: false,
+	isSharingFailing: false,
+	foreground: "app" as "app" | "launcher" | "configuration",
+	widgets: [] as { widgetId: number; size: WidgetSize }[],
+	nextWidgetId: 1,
+	snapshotJson: null as string | null,
+};
+
+/** State that ends with the app's process. */
+const TRANSIENT_STATE = {
+	configuration: null as (ConfigurationProps & { isPlacement: boolean }) | null,
+	brightnessHolderCount: 0,
+	sharedImage: null as { fileName: string; base64: string; close(): void } | null,
+};
+
+export type DevState = typeof DEFAULT_STATE & typeof TRANSIENT_STATE;
+export type DevStore = StoreApi<DevState>;
+
+export function createDevStore(storage: KeyValueStorage): DevStore {
+	const storedState: Partial<DevState> = JSON.parse(storage.getString(STORAGE_KEY) ?? "{}");
+	const store = createStore<DevState>(() => ({
+		...DEFAULT_STATE,
+		...storedState,
+		...TRANSIENT_STATE,
+	}));
+	store.subscribe((state) => {
+		const foreground = state.foreground === "app" ? "app" : "launcher";
+		storage.set(STORAGE_KEY, JSON.stringify({ ...state, ...TRANSIENT_STATE, foreground }));
+	});
+	return store;
+}

@@ -1,0 +1,73 @@
+import type { Brightness, KeyValueStorage, Sharing, System } from "@/services/appServices";
+import type { DevStore } from "./devStore";
+
+/** Fails every write while the development panel's "Disk full" is on. */
+export function createFallibleStorage(
+	storage: KeyValueStorage,
+	devStore: DevStore,
+): KeyValueStorage {
+	return {
+		getString: (key) => storage.getString(key),
+		set(key, value) {
+			if (devStore.getState().isDiskFull) throw new Error("isDiskFull is true");
+			storage.set(key, value);
+		},
+	};
+}
+
+export function createFakeBrightness(devStore: DevStore): Brightness {
+	const changeHolderCount = (change: number) =>
+		devStore.setState((state) => ({ brightnessHolderCount: state.brightnessHolderCount + change }));
+	return {
+		acquireMaximum() {
+			changeHolderCount(1);
+			return () => changeHolderCount(-1);
+		},
+	};
+}
+
+export function createFakeSharing(devStore: DevStore): Sharing {
+	return {
+		async sharePng(fileName, base64) {
+			const { isSharingFailing, sharedImage } = devStore.getState();
+			if (isSharingFailing) throw new Error("isSharingFailing is true");
+			if (sharedImage) throw new Error("a share is already pending");
+			await new Promise<void>((close) =>
+				devStore.setState({ sharedImage: { fileName, base64, close } }),
+			);
+			devStore.setState({ sharedImage: null });
+		},
+		deleteSharedFiles: async () => devStore.setState({ sharedImage: null }),
+	};
+}
+
+export type FakeSystem = System & { pressBack(): void };
+
+export function createFakeSystem(
+	devStore: DevStore,
+	platform: Pick<System, "getLanguageCodes" | "createUuid">,
+): FakeSystem {
+	let backHandlers: (() => boolean)[] = [];
+	const showLauncher = () => devStore.setState({ foreground: "launcher" });
+	return {
+		...platform,
+		isForeground: () => devStore.getState().foreground !== "launcher",
+		subscribeToForeground: (listener) =>
+			devStore.subscribe(
+				(state, previous) => state.foreground !== previous.foreground && listener(),
+			),
+		subscribeToBack(handler) {
+			backHandlers = [handler, ...backHandlers];
+			return () => {
+				backHandlers = backHandlers.filter((other) => other !== handler);
+			};
+		},
+		pressBack() {
+			if (!backHandlers.some((handler) => handler())) showLauncher();
+		},
+		openAppSettings: showLauncher,
+		// A browser has no native surfaces and no haptics.
+		applyTheme() {},
+		playHaptic() {},
+	};
+}

@@ -1,0 +1,38 @@
+import type { AppServices, System } from "@/services/appServices";
+import { createFakeAdSlot } from "./ad.fake";
+import { createFakeBilling } from "./billing.fake";
+import {
+	createFakeBrightness,
+	createFakeSharing,
+	createFakeSystem,
+	createFallibleStorage,
+} from "./device.fake";
+import type { DevStore } from "./devStore";
+import { createFakeLauncher } from "./launcher.fake";
+import { createFakeScanner } from "./scanner.fake";
+
+/** What a browser and Jest each provide in their own way. */
+type Platform = Pick<AppServices, "storage" | "files" | "clipboard"> &
+	Pick<System, "getLanguageCodes" | "createUuid">;
+
+export type FakePhone = ReturnType<typeof createFakePhone>;
+
+/** Every service as a fake, with the controls that a user has outside the app. */
+export function createFakePhone(devStore: DevStore, platform: Platform) {
+	const { storage, files, clipboard, ...systemPlatform } = platform;
+	const launcher = createFakeLauncher(devStore);
+	const system = createFakeSystem(devStore, systemPlatform);
+	const services: AppServices = {
+		storage: createFallibleStorage(storage, devStore),
+		widgetHost: launcher.host,
+		brightness: createFakeBrightness(devStore),
+		sharing: createFakeSharing(devStore),
+		scanner: createFakeScanner(devStore),
+		billing: createFakeBilling(devStore),
+		adSlot: createFakeAdSlot(devStore),
+		system,
+		files,
+		clipboard,
+	};
+	return { devStore, services, launcher, pressBack: system.pressBack };
+}
