@@ -1,11 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-import type { DevState } from "../../dev/devStore";
-import type { Card } from "../../src/domain/cards/card";
-import type { Settings } from "../../src/domain/settings";
-import type { WidgetBinding } from "../../src/domain/widgets/binding";
 import type { WidgetSize } from "../../src/domain/widgets/widgetSize";
 import { decodeImage } from "../../src/test/decodeImage";
-import { PRO_ENTITLEMENT } from "../../src/test/fixtures";
+import { createDevState, createStorageValues, type InitialData } from "../../src/test/initialData";
 
 /** The key prefixes of react-native-mmkv's browser backend. */
 const APP_PREFIX = "mmkv.default\\";
@@ -14,32 +10,14 @@ const DEV_STATE_KEY = "dev\\state";
 /** Longer than React Native's 500 ms threshold. */
 const LONG_PRESS_MS = 700;
 
-export type InitialData = {
-	cards?: Card[];
-	/** Their widgets are placed on the fake home screen. */
-	bindings?: WidgetBinding[];
-	isPro?: boolean;
-	settings?: Partial<Settings>;
-	/** Raw values by storage key, which override the fields above. */
-	storage?: Record<string, string>;
-	dev?: Partial<DevState>;
-};
-
 /** Operates the development entry as a user does. It only ever finds what is visible. */
 export class AppDriver {
 	constructor(readonly page: Page) {}
 
-	async seedStorage({ cards, bindings = [], isPro, settings, storage, dev }: InitialData) {
-		const values = { cards, bindings, settings, entitlement: isPro ? PRO_ENTITLEMENT : undefined };
-		const texts = Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]);
-		const widgets = bindings.map(({ widgetId, size }) => ({ widgetId, size }));
-		const devState = { widgets, nextWidgetId: bindings.length + 1, ownsPro: isPro, ...dev };
+	async seedStorage(data: InitialData) {
 		const entries = [
-			...[...texts, ...Object.entries(storage ?? {})].map(([key, text]) => [
-				APP_PREFIX + key,
-				text,
-			]),
-			[DEV_STATE_KEY, JSON.stringify(devState)],
+			...Object.entries(createStorageValues(data)).map(([key, text]) => [APP_PREFIX + key, text]),
+			[DEV_STATE_KEY, JSON.stringify(createDevState(data))],
 		];
 		// Any page of the origin gives access to its storage without starting the app.
 		await this.page.goto("/metadata.json");

@@ -3,7 +3,8 @@ import { serializeBackup } from "../../src/domain/backup/backupFile";
 import type { CardContent } from "../../src/domain/cards/payload";
 import { type CardColors, COLOR_PRESETS } from "../../src/domain/colors";
 import { createTestBinding, createTestCard, SAMPLE_CONTENTS } from "../../src/test/fixtures";
-import type { AppDriver, InitialData } from "./AppDriver";
+import type { InitialData } from "../../src/test/initialData";
+import type { AppDriver } from "./AppDriver";
 
 export type ScreenState = {
 	data?: InitialData;

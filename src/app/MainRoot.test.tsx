@@ -1,0 +1,122 @@
+import { screen } from "@testing-library/react-native";
+import * as payloadModule from "@/domain/cards/payload";
+import { createTestBinding, createTestCards } from "@/test/fixtures";
+import {
+	advanceTime,
+	createTestPhone,
+	getButton,
+	pressButtons,
+	renderApp,
+	renderPhone,
+	runAndSettle,
+} from "@/test/renderApp";
+
+const cards = createTestCards(2);
+const twoWidgets = {
+	cards,
+	isPro: true,
+	bindings: [createTestBinding(), createTestBinding({ widgetId: 2, cardId: "card-2" })],
+};
+
+const tapWidget = (app, widgetId) => runAndSettle(() => app.launcher.tapWidget(widgetId, "2x2"));
+const setForeground = (app, foreground) =>
+	runAndSettle(() => app.devStore.setState({ foreground }));
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("at start", () => {
+	it("writes the snapshot, which a force stop or cleared cache needs", async () => {
+		const app = await renderApp(twoWidgets);
+
+		expect(JSON.parse(app.devStore.getState().snapshotJson).widgets).toHaveLength(2);
+	});
+
+	it("removes the bindings of widgets that were removed while it was not running", async () => {
+		const app = await renderApp({
+			...twoWidgets,
+			dev: { widgets: [{ widgetId: 2, size: "2x2" }] },
+		});
+
+		expect(app.stores.bindings.getState().bindings).toMatchObject([{ widgetId: 2 }]);
+	});
+
+	it("deletes shared images", async () => {
+		const phone = createTestPhone();
+		const deleteSharedFiles = jest.spyOn(phone.services.sharing, "deleteSharedFiles");
+
+		await renderPhone(phone);
+
+		expect(deleteSharedFiles).toHaveBeenCalledTimes(1);
+	});
+
+	it.each([
+		[true, 1],
+		[false, 0],
+	])("with isPro %s checks purchases %i times", async (isPro, callCount) => {
+		const phone = createTestPhone({ isPro });
+		const restore = jest.spyOn(phone.services.billing, "restore");
+
+		await renderPhone(phone);
+
+		expect(restore).toHaveBeenCalledTimes(callCount);
+	});
+});
+
+describe("a widget tap", () => {
+	it("replaces the viewer of an earlier tap", async () => {
+		const app = await renderApp(twoWidgets);
+		await tapWidget(app, 1);
+
+		await tapWidget(app, 2);
+		expect(getButton("Code for Card 2")).toBeOnTheScreen();
+
+		await runAndSettle(app.pressBack);
+		await setForeground(app, "app");
+		expect(screen.getByText("Cards")).toBeOnTheScreen();
+	});
+
+	it("is not replayed when the app is opened again", async () => {
+		const app = await renderApp(twoWidgets);
+		await tapWidget(app, 1);
+		await runAndSettle(app.pressBack);
+
+		await setForeground(app, "app");
+
+		expect(screen.queryByRole("button", { name: "Code for Card 1" })).toBeNull();
+	});
+
+	it("opens the list with a message for an unknown card", async () => {
+		const phone = createTestPhone({ cards });
+		jest.spyOn(phone.services.widgetHost, "consumeLaunchRequest").mockReturnValueOnce("unknown");
+
+		await renderPhone(phone);
+
+		expect(screen.getByText("This card no longer exists")).toBeOnTheScreen();
+		expect(screen.getByText("Cards")).toBeOnTheScreen();
+	});
+});
+
+it("follows a change of system language, in the widgets too", async () => {
+	const app = await renderApp({ bindings: [createTestBinding({ cardId: null })] });
+	await setForeground(app, "launcher");
+	jest.spyOn(app.services.system, "getLanguageCodes").mockReturnValue(["fr"]);
+
+	await setForeground(app, "app");
+
+	expect(screen.getByText("Cartes")).toBeOnTheScreen();
+	expect(app.devStore.getState().snapshotJson).toContain("Carte supprimée");
+});
+
+it("offers a way back from a rendering error", async () => {
+	jest.spyOn(console, "error").mockImplementation(() => {});
+	const summarizePayload = jest.spyOn(payloadModule, "summarizePayload").mockImplementation(() => {
+		throw new Error("rendering failed");
+	});
+	await renderApp({ cards });
+	summarizePayload.mockRestore();
+
+	await pressButtons("Back to your cards");
+	await advanceTime(0);
+
+	expect(getButton("Card 1")).toBeOnTheScreen();
+});

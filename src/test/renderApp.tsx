@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { createDevStore } from "../../dev/devStore";
+import { createFakePhone, type FakePhone } from "../../dev/fakePhone";
+import { MainRoot } from "../app/MainRoot";
+import { createAppRuntime } from "../app/runtime";
+import { createDevState, createStorageValues, type InitialData } from "./initialData";
+import { createMemoryStorage } from "./memoryStorage";
+
+export function createTestPhone(data: InitialData = {}): FakePhone {
+	const devStore = createDevStore(createMemoryStorage());
+	devStore.setState({ adMode: "none", ...createDevState(data) });
+	return createFakePhone(devStore, {
+		storage: createMemoryStorage(createStorageValues(data)),
+		files: { saveJson: jest.fn(), pickFile: jest.fn() },
+		clipboard: { readText: jest.fn(), writeText: jest.fn(async () => {}) },
+		getLanguageCodes: () => ["en"],
+		createUuid: randomUUID,
+	});
+}
+
+/** Runs `action`, then lets promises and `elapsedMs` of timers finish. */
+export async function runAndSettle(action: () => unknown, elapsedMs = 0): Promise<void> {
+	await act(async () => void action());
+	await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+}
+
+export function advanceTime(elapsedMs: number): Promise<void> {
+	return runAndSettle(() => {}, elapsedMs);
+}
+
+/** Renders the main root on fake timers. */
+export async function renderPhone(phone: FakePhone) {
+	jest.useFakeTimers();
+	const runtime = createAppRuntime(phone.services);
+	render(<MainRoot runtime={runtime} />);
+	await advanceTime(0);
+	return { ...phone, ...runtime };
+}
+
+export function renderApp(data: InitialData = {}) {
+	return renderPhone(createTestPhone(data));
+}
+
+export function getButton(name: string) {
+	return screen.getByRole("button", { name });
+}
+
+export async function pressButtons(...names: string[]): Promise<void> {
+	for (const name of names) await runAndSettle(() => fireEvent.press(getButton(name)));
+}
