@@ -38,7 +38,12 @@ export default defineConfig({
 	},
 	projects: [
 		{ name: "e2e", testDir: "e2e", testIgnore: "screenshots.spec.ts" },
-		{ name: "screenshots", testDir: "e2e", testMatch: "screenshots.spec.ts" },
+		{
+			name: "screenshots",
+			testDir: "e2e",
+			testMatch: "screenshots.spec.ts",
+			use: { deviceScaleFactor: 3 },
+		},
 		{ name: "benchmarks", testDir: "benchmarks", timeout: 600_000 },
 	],
 });

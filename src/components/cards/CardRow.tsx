@@ -9,7 +9,7 @@ import type { CodeSymbol } from "@/domain/symbols/symbol";
 import { useColors } from "@/theme/ThemeContext";
 import { CardThumbnail } from "./CodeTile";
 
-const THUMBNAIL_SIZE = 44;
+const THUMBNAIL_SIZE = 48;
 
 /** A card that is not yet encoded shows its type's icon. */
 type RowCard = ValidCard & { symbol?: CodeSymbol };

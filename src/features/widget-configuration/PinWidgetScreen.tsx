@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { Text } from "@/components/ui/Text";
 import { ManualWidgetSteps } from "@/components/widgets/ManualWidgetSteps";
 import {
 	formatWidgetSize,
@@ -53,9 +53,7 @@ export function PinWidgetScreen({ cardId, onLimitReached, onClose }: PinWidgetSc
 			<Screen>
 				{header}
 				<ScreenBody hasFooter>
-					<Text tone="textSecondary" isCentered>
-						{t("widget.cannotPin")}
-					</Text>
+					<Banner tone="accent" icon="info" title={t("widget.cannotPin")} />
 					<ManualWidgetSteps />
 				</ScreenBody>
 				<ScreenFooter>
