@@ -1,4 +1,8 @@
+import { setOptions as setSplashOptions } from "expo-splash-screen";
 import { registerRoots } from "@/app/registerRoots";
 import { createDeviceServices } from "@/services/device/deviceServices";
+
+// The default fade would cover a tapped widget's code for 400 ms.
+setSplashOptions({ duration: 0 });
 
 registerRoots(createDeviceServices());

@@ -85,6 +85,19 @@ describe("a widget tap", () => {
 		expect(screen.queryByRole("button", { name: "Code for Card 1" })).toBeNull();
 	});
 
+	it("shows its card when the Activity is recreated on the way back", async () => {
+		const app = await renderApp(twoWidgets);
+		await setForeground(app, "launcher");
+		const isForeground = jest.spyOn(app.services.system, "isForeground").mockReturnValue(false);
+		await tapWidget(app, 2);
+
+		screen.unmount();
+		isForeground.mockRestore();
+		await renderPhone(app);
+
+		expect(getButton("Code for Card 2")).toBeOnTheScreen();
+	});
+
 	it("opens the list with a message for an unknown card", async () => {
 		const phone = createTestPhone({ cards });
 		jest.spyOn(phone.services.widgetHost, "consumeLaunchRequest").mockReturnValueOnce("unknown");

@@ -9,6 +9,12 @@ import { useToast } from "@/components/ui/Toast";
 import { useServices, useStores } from "@/stores/AppContext";
 import type { RouteParams } from "./navigation";
 
+/**
+ * A tap that has been handled in the background and not yet seen. It outlives the root, because
+ * Android recreates MainActivity on its return if the font scale or density has changed.
+ */
+let unseenCardId: string | null = null;
+
 /** Opens the viewer for a widget tap, on a cold start as well as in a running app. */
 export function useWidgetLaunch() {
 	const { t } = useTranslation();
@@ -17,27 +23,27 @@ export function useWidgetLaunch() {
 	const showToast = useToast();
 	const navigationRef = useNavigationContainerRef<RouteParams>();
 
-	function consumeLaunch() {
-		const cardId = widgetHost.consumeLaunchRequest();
-		if (cardId === null) return null;
-		const hasCard = cards.getState().cards.some(({ id }) => id === cardId);
-		return { hasCard, params: { cardId, isFromWidget: true } };
-	}
-
-	const [initialLaunch] = useState(consumeLaunch);
+	const hasCard = (cardId: string) => cards.getState().cards.some(({ id }) => id === cardId);
 	const reportMissingCard = useEffectEvent(() => showToast(t("viewer.missing")));
 
+	const [initialLaunch] = useState(() => {
+		const cardId = widgetHost.consumeLaunchRequest() ?? unseenCardId;
+		return cardId === null ? null : { cardId, hasCard: hasCard(cardId) };
+	});
+
 	const openPendingLaunch = useEffectEvent(() => {
-		const launch = consumeLaunch();
-		if (!launch) return;
-		if (!launch.hasCard) return showToast(t("viewer.missing"));
+		const cardId = widgetHost.consumeLaunchRequest();
+		unseenCardId = system.isForeground() ? null : (cardId ?? unseenCardId);
+		if (cardId === null) return;
+		if (!hasCard(cardId)) return reportMissingCard();
 		// Push above the existing stack, so that an open editor keeps its input.
 		const isViewerOnTop = navigationRef.getCurrentRoute()?.name === "cardViewer";
 		const createAction = isViewerOnTop ? StackActions.replace : StackActions.push;
-		navigationRef.dispatch(createAction("cardViewer", launch.params));
+		navigationRef.dispatch(createAction("cardViewer", { cardId, isFromWidget: true }));
 	});
 
 	useEffect(() => {
+		unseenCardId = null;
 		if (initialLaunch?.hasCard === false) reportMissingCard();
 	}, [initialLaunch]);
 
@@ -52,7 +58,11 @@ export function useWidgetLaunch() {
 
 	// The viewer alone, so that the list neither appears first nor delays the code.
 	const initialState: InitialState | undefined = initialLaunch?.hasCard
-		? { routes: [{ name: "cardViewer", params: initialLaunch.params }] }
+		? {
+				routes: [
+					{ name: "cardViewer", params: { cardId: initialLaunch.cardId, isFromWidget: true } },
+				],
+			}
 		: undefined;
 
 	return { navigationRef, initialState };

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "@/theme/metrics";
 import { useColors, useIsDarkTheme } from "@/theme/ThemeContext";
+import { useIsScreenVisible } from "./ScreenScope";
 
 type ScreenProps = {
 	/** Replaces the theme's background. */
@@ -15,6 +16,7 @@ type ScreenProps = {
 /** Draws edge to edge and applies the top and side insets. The content applies the bottom one. */
 export function Screen({ background, children }: ScreenProps) {
 	const colors = useColors();
+	const isVisible = useIsScreenVisible();
 	const isDarkTheme = useIsDarkTheme();
 	const { top, left, right } = useSafeAreaInsets();
 	const backgroundColor = background?.color ?? colors.background;
@@ -26,7 +28,8 @@ export function Screen({ background, children }: ScreenProps) {
 				{ backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },
 			]}
 		>
-			<StatusBar style={barStyle} />
+			{/* Remounting applies the style again: a call made without a current Activity is dropped. */}
+			<StatusBar key={String(isVisible)} style={barStyle} />
 			<NavigationBar style={barStyle} />
 			{children}
 		</View>

@@ -64,8 +64,9 @@ function useScreenScope(): ScreenScopeValue {
 	return scope;
 }
 
+/** True outside any scope, as on the crash screen. */
 export function useIsScreenVisible(): boolean {
-	return useScreenScope().isVisible;
+	return useContext(ScreenScopeContext)?.isVisible ?? true;
 }
 
 /** Handles Android's Back while the caller is mounted. The most recently mounted caller wins. */

@@ -13,7 +13,7 @@ const NOMINAL_WIDGET_WIDTHS: Record<WidgetSize, number> = {
 };
 
 /** Below this edge length, in dp, a widget shows no text. */
-export const COMPACT_WIDGET_EDGE = 96;
+export const COMPACT_WIDGET_EDGE = 110;
 export const WIDGET_NAME_HEIGHT = 24;
 
 /** In dp. */
