@@ -95,7 +95,7 @@ function normalizeCodabar(input: string, report: ValidationReport): string {
 	} else if (lacksGuards) {
 		report.notices.push({ field: FIELD, code: "codabarGuardsAdded" });
 	}
-	checkWidth(value.length * 10 + 22, report);
+	checkWidth(value.length * 12 + 24, report);
 	return value;
 }
 

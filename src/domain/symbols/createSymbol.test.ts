@@ -45,3 +45,12 @@ it.each([
 ])("gives %s its quiet zone", (format, text, quietZoneLeft, quietZoneRight) => {
 	expect(createSymbol(format, text).symbol).toMatchObject({ quietZoneLeft, quietZoneRight });
 });
+
+it.each([2.28, 2.56, 3.28, 3.56])(
+	"draws Codabar that decodes at %d px per module",
+	async (moduleSize) => {
+		const { symbol } = createSymbol("CODABAR", "A21234000123B");
+
+		expect(await decodeImage(renderSymbol(symbol, moduleSize))).toBe("A21234000123B");
+	},
+);

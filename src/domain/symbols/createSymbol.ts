@@ -64,10 +64,12 @@ function createBarcodeSymbol(format: BarcodeFormat, text: string): CodeSymbol {
 		throw new Error(`text is not valid for format ${format}`);
 	}
 	// Code 39 ends with an inter-character gap, which belongs to the quiet zone.
-	const row = target.encodings
+	const bars = target.encodings
 		.map(({ data }) => data)
 		.join("")
 		.replace(/0+$/, "");
+	// jsbarcode's 2:1 Codabar fails to decode at many fractional module sizes; 3:1 does not.
+	const row = format === "CODABAR" ? bars.replace(/(.)\1/g, "$1$1$1") : bars;
 	return {
 		rowCount: 1,
 		columnCount: row.length,
