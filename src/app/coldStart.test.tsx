@@ -8,6 +8,7 @@ import { createTestCards } from "@/test/fixtures";
 import { createMemoryStorage } from "@/test/memoryStorage";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-splash-screen");
 jest.mock("react-native-mmkv", () => ({ createMMKV: jest.fn() }));
 jest.mock("@modules/code-widget", () => ({
 	CONFIGURATION_COMPONENT_NAME: "WidgetConfiguration",

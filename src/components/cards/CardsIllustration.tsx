@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
 import { COLOR_PRESETS } from "@/domain/colors";
 import { BOX_SHADOWS } from "@/theme/metrics";
 import { CodeTile } from "./CodeTile";
@@ -32,6 +33,8 @@ const TILES = [
 ];
 
 export function CardsIllustration() {
+	// It would push the screen's message out of view.
+	if (useIsShortWindow()) return null;
 	return (
 		<View aria-hidden style={styles.container}>
 			{TILES.map(({ colors, symbol, width, translateX, rotate }) => (

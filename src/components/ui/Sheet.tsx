@@ -34,7 +34,12 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 function Background({ style }: BottomSheetBackgroundProps) {
-	return <View style={[style, styles.background, { backgroundColor: useColors().background }]} />;
+	const { background, border } = useColors();
+	return (
+		<View
+			style={[style, styles.background, { backgroundColor: background, borderColor: border }]}
+		/>
+	);
 }
 
 function Handle() {
@@ -110,6 +115,8 @@ export function Sheet({ title, message, illustration, closeLabel, onClose, child
 
 const styles = StyleSheet.create({
 	background: {
+		borderWidth: 1,
+		borderBottomWidth: 0,
 		borderTopLeftRadius: CORNER_RADIUS.sheet,
 		borderTopRightRadius: CORNER_RADIUS.sheet,
 	},

@@ -6,6 +6,7 @@ import { IconBox } from "./Icon";
 import type { IconName } from "./icons";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 type StatusMessageProps = {
 	title: string;
@@ -25,10 +26,12 @@ export function StatusMessage({
 	illustration,
 	children,
 }: StatusMessageProps) {
+	const isShortWindow = useIsShortWindow();
+	const graphic = icon ? <IconBox name={icon} size={64} /> : illustration;
 	useAnnouncement(title);
 	return (
-		<View style={styles.container}>
-			<View style={styles.graphic}>{icon ? <IconBox name={icon} size={64} /> : illustration}</View>
+		<View style={[styles.container, !isShortWindow && styles.raised]}>
+			{!isShortWindow && <View style={styles.graphic}>{graphic}</View>}
 			<Text role="heading" variant="heading" isCentered>
 				{title}
 			</Text>
@@ -53,9 +56,9 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: 8,
-		paddingTop: SIZES.gap,
-		paddingBottom: 64,
 	},
+	// The optical centre is above the geometric one.
+	raised: { paddingTop: SIZES.gap, paddingBottom: 64 },
 	graphic: { marginBottom: SIZES.gap },
 	message: { maxWidth: 320 },
 	actions: { width: "100%", maxWidth: 260, gap: 8, marginTop: SIZES.screenMargin },

@@ -70,12 +70,12 @@ export function ImportReview({
 
 	const header = (
 		<View style={styles.header}>
-			<Text role="heading" variant="heading">
+			<Text role="heading" variant="heading" style={styles.text}>
 				{candidates.length > 0
 					? t("backup.newCount", { count: candidates.length })
 					: t("backup.nothingNew")}
 			</Text>
-			<Text tone="textSecondary">
+			<Text tone="textSecondary" style={styles.text}>
 				{existingCount > 0
 					? t("backup.existingCount", { count: existingCount })
 					: t("backup.keepsCards")}
@@ -142,5 +142,6 @@ export function ImportReview({
 const styles = StyleSheet.create({
 	content: { paddingBottom: SIZES.gap },
 	header: { gap: 8, paddingTop: 4 },
+	text: { paddingHorizontal: 4 },
 	sectionHeader: { paddingVertical: 10 },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { ActionRow, Panel } from "@/components/ui/Panel";
 import { ScreenTitle } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
@@ -33,8 +34,12 @@ export function CodeChoice({
 	return (
 		<>
 			<ScreenTitle>{t("scan.chooseTitle")}</ScreenTitle>
-			<Text tone="textSecondary">{t("scan.chooseMessage", { total: codes.length })}</Text>
+			<Text tone="textSecondary" style={styles.message}>
+				{t("scan.chooseMessage", { total: codes.length })}
+			</Text>
 			<Panel>{codes.map(renderCode)}</Panel>
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: 4 } });

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CardThumbnail } from "@/components/cards/CodeTile";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
@@ -28,6 +28,7 @@ export const CardTile = memo(function CardTile({
 	const { t } = useTranslation();
 	const colors = useColors();
 	const playHaptic = useHaptics();
+	const nameLineCount = useWindowDimensions().fontScale > 1 ? 2 : 1;
 	const summary = summarizePayload(card.type, card.payload);
 	return (
 		<ScalePressable
@@ -49,7 +50,7 @@ export const CardTile = memo(function CardTile({
 					<Icon name={card.type} size={16} />
 				</View>
 				<View style={styles.text}>
-					<Text variant="compactButton" numberOfLines={2}>
+					<Text variant="compactButton" numberOfLines={nameLineCount}>
 						{card.name}
 					</Text>
 					<Text variant="caption" tone="textSecondary" numberOfLines={1}>

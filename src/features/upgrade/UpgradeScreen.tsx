@@ -10,6 +10,7 @@ import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
 import { FREE_CARD_LIMIT, FREE_WIDGET_LIMIT } from "@/domain/entitlement/limits";
 import { useIsPro } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
@@ -28,6 +29,7 @@ type UpgradeScreenProps = {
 export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProps) {
 	const { t } = useTranslation();
 	const { accent } = useColors();
+	const isShortWindow = useIsShortWindow();
 	const isPro = useIsPro();
 	const { price, pendingAction, outcome, buyPro, restorePurchases } = useCheckout();
 	const [wasPro] = useState(isPro);
@@ -85,23 +87,31 @@ export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProp
 					{outcome === "nothingToRestore" && (
 						<Banner icon="info" title={t("billing.nothingToRestore")} />
 					)}
-					<Button
-						label={getBuyLabel()}
-						isBusy={pendingAction === "loadPrice" || pendingAction === "buy"}
-						isDisabled={pendingAction === "restore"}
-						onPress={buyPro}
-					/>
-					<Button
-						label={t("upgrade.restore")}
-						variant="plain"
-						isBusy={pendingAction === "restore"}
-						isDisabled={pendingAction === "buy"}
-						onPress={restorePurchases}
-					/>
+					<View style={isShortWindow ? styles.actionRow : styles.actionColumn}>
+						<Button
+							label={getBuyLabel()}
+							isBusy={pendingAction === "loadPrice" || pendingAction === "buy"}
+							isDisabled={pendingAction === "restore"}
+							onPress={buyPro}
+							style={styles.buy}
+						/>
+						<Button
+							label={t("upgrade.restore")}
+							variant="plain"
+							isBusy={pendingAction === "restore"}
+							isDisabled={pendingAction === "buy"}
+							onPress={restorePurchases}
+						/>
+					</View>
 				</ScreenFooter>
 			)}
 		</Screen>
 	);
 }
 
-const styles = StyleSheet.create({ introduction: { gap: 6, paddingBottom: SIZES.gap } });
+const styles = StyleSheet.create({
+	introduction: { gap: 6, paddingBottom: SIZES.gap },
+	actionColumn: { gap: 8 },
+	actionRow: { flexDirection: "row", gap: SIZES.screenMargin },
+	buy: { flexGrow: 1 },
+});

@@ -1,10 +1,11 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SelectableCardRow } from "@/components/cards/CardRow";
 import { Panel, PanelItem } from "@/components/ui/Panel";
 import { screenStyles } from "@/components/ui/Screen";
 import { ToggleRow } from "@/components/ui/ToggleRow";
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
 import type { Card } from "@/domain/cards/card";
 import type { WidgetDimensions } from "@/domain/widgets/widgetSize";
 import { useCards } from "@/stores/AppContext";
@@ -37,6 +38,11 @@ export function WidgetForm(props: WidgetFormProps) {
 		],
 		[cards, firstCardId],
 	);
+	const { width } = useWindowDimensions();
+	// In landscape, a preview above the list would leave no card in view.
+	const isSplit = useIsShortWindow() && width > SIZES.maxContentWidth;
+	const stageWidth =
+		(isSplit ? width / 2 : Math.min(width, SIZES.maxContentWidth)) - 2 * SIZES.screenMargin;
 	const isToggleFirst = cards.length > MAX_CARD_COUNT_ABOVE_TOGGLE;
 
 	const toggle = (
@@ -51,7 +57,16 @@ export function WidgetForm(props: WidgetFormProps) {
 		</Panel>
 	);
 
-	return (
+	const stage = (
+		<WidgetStage
+			card={card}
+			dimensions={dimensions}
+			isTransparent={isTransparent}
+			width={stageWidth}
+		/>
+	);
+
+	const list = (
 		<FlatList
 			data={orderedCards}
 			renderItem={({ item, index }) => (
@@ -66,7 +81,7 @@ export function WidgetForm(props: WidgetFormProps) {
 			)}
 			ListHeaderComponent={
 				<View style={styles.header}>
-					<WidgetStage card={card} dimensions={dimensions} isTransparent={isTransparent} />
+					{!isSplit && stage}
 					{sizeControl}
 					{isToggleFirst && toggle}
 				</View>
@@ -76,9 +91,22 @@ export function WidgetForm(props: WidgetFormProps) {
 			contentContainerStyle={[screenStyles.column, styles.content]}
 		/>
 	);
+
+	if (!isSplit) return list;
+	return (
+		<View style={styles.split}>
+			<ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.stagePane}>
+				{stage}
+			</ScrollView>
+			<View style={styles.pane}>{list}</View>
+		</View>
+	);
 }
 
 const styles = StyleSheet.create({
+	split: { flex: 1, flexDirection: "row" },
+	pane: { flex: 1 },
+	stagePane: { gap: SIZES.gap, paddingLeft: SIZES.screenMargin },
 	content: { paddingBottom: SIZES.gap },
 	header: { gap: SIZES.gap, paddingBottom: SIZES.gap },
 	footer: { paddingTop: SIZES.gap },

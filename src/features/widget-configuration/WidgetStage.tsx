@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { Wallpaper } from "@/components/widgets/Wallpaper";
 import { WidgetPreview } from "@/components/widgets/WidgetPreview";
@@ -10,13 +10,22 @@ import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
 
 const MAX_PREVIEW_HEIGHT = 260;
 
-type WidgetStageProps = { card: Card; dimensions: WidgetDimensions; isTransparent: boolean };
+type WidgetStageProps = {
+	card: Card;
+	dimensions: WidgetDimensions;
+	isTransparent: boolean;
+	width: number;
+};
 
 /** The widget as it will look, with a hint if it will be too small to scan. */
-export function WidgetStage({ card, dimensions, isTransparent }: WidgetStageProps) {
+export function WidgetStage({
+	card,
+	dimensions,
+	isTransparent,
+	width: stageWidth,
+}: WidgetStageProps) {
 	const { t } = useTranslation();
-	const columnWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
-	const width = Math.min(dimensions.width, columnWidth - 4 * SIZES.screenMargin);
+	const width = Math.min(dimensions.width, stageWidth - 2 * SIZES.screenMargin);
 	const height = Math.min(dimensions.height, MAX_PREVIEW_HEIGHT);
 	const entry = {
 		state: "code",
