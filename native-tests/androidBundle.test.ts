@@ -3,7 +3,7 @@ import { exportAndroidBundle } from "./expo";
 let sourcePaths = [];
 
 beforeAll(() => {
-	sourcePaths = exportAndroidBundle().sourcePaths;
+	sourcePaths = JSON.parse(exportAndroidBundle(".hbc.map")).sources;
 }, 600_000);
 
 it("bundles the production entry and both roots", () => {

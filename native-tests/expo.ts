@@ -24,28 +24,21 @@ export function runPackageCommand(
 	});
 }
 
-/** Exports the production Android bundle. Returns its Hermes bytecode and its source files. */
-export function exportAndroidBundle(): { bundle: Buffer; sourcePaths: string[] } {
+/** Exports the production Android bundle and returns the output file that ends with `extension`. */
+export function exportAndroidBundle(extension: ".hbc" | ".hbc.map"): Buffer {
+	// An external source map also moves debug information out of the bytecode.
+	const mapFlags = extension === ".hbc.map" ? ["--source-maps", "external"] : [];
 	runPackageCommand([
 		"expo",
 		"export",
 		"--platform",
 		"android",
-		"--source-maps",
-		"external",
+		...mapFlags,
 		"--output-dir",
 		EXPORT_DIRECTORY,
 	]);
 	const directory = path.join(EXPORT_DIRECTORY, "_expo/static/js/android");
-	const readOutput = (extension: string) =>
-		readFileSync(
-			path.join(
-				directory,
-				readdirSync(directory).find((name) => name.endsWith(extension)) ?? extension,
-			),
-		);
-	return {
-		bundle: readOutput(".hbc"),
-		sourcePaths: JSON.parse(readOutput(".hbc.map").toString()).sources,
-	};
+	const fileName = readdirSync(directory).find((name) => name.endsWith(extension));
+	if (!fileName) throw new Error(`${directory} has no ${extension} file`);
+	return readFileSync(path.join(directory, fileName));
 }
