@@ -57,6 +57,7 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 
 	const defaultColors = { fgColor: defaultFg, bgColor: defaultBg };
 	const form = useCardForm({ type, savedCard, defaultColors, initialInput: props.input });
+	const { fgColor, bgColor } = form.input;
 	const fields = [NAME_FIELD, ...FORMS[type](form.input.payload)];
 	useDraftPersistence(cardId, form.isDirty && !hasExited ? form.input : null);
 
@@ -119,16 +120,13 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 			>
 				<View style={[screenStyles.column, styles.form]}>
 					<FormFieldList fields={fields} form={form} />
-					<PreviewPanel type={type} preview={form.preview} colors={form.previewColors} />
+					<PreviewPanel type={type} preview={form.preview.card} colors={form.preview.colors} />
 					<SectionLabel>{t("colors.title")}</SectionLabel>
-					<ColorFields
-						value={form.input}
-						onChange={({ fgColor, bgColor }) => form.updateInput({ fgColor, bgColor })}
-					/>
+					<ColorFields value={{ fgColor, bgColor }} onChange={form.updateInput} />
 				</View>
 			</KeyboardAwareScrollView>
 			<EditorFooter
-				preview={form.preview}
+				preview={form.preview.card}
 				disabledReason={getDisabledReason()}
 				hasWriteFailed={hasWriteFailed}
 				onSave={saveCard}

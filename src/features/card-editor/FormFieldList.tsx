@@ -18,7 +18,7 @@ export function FormFieldList({ fields, form }: { fields: FieldDescriptor[]; for
 
 	function renderTextField(field: TextFieldDescriptor) {
 		const { name } = field;
-		const error = form.getVisibleError(name);
+		const error = form.visibleErrors.find((candidate) => candidate.field === name);
 		const nextField = textFields[textFields.indexOf(field) + 1];
 		return (
 			<FormTextField
@@ -73,7 +73,7 @@ export function FormFieldList({ fields, form }: { fields: FieldDescriptor[]; for
 	return fields.map((field) => (
 		<View key={field.name} style={styles.field}>
 			{renderControl(field)}
-			{form.getNotices(field.name).map(renderNotice)}
+			{form.notices.filter((notice) => notice.field === field.name).map(renderNotice)}
 		</View>
 	));
 }

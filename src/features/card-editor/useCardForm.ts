@@ -4,7 +4,10 @@ import type { Card, EncodedCard } from "@/domain/cards/card";
 import { type CardInput, validateCard } from "@/domain/cards/cardInput";
 import { type CardType, createTooLongError, getEmptyInput } from "@/domain/cards/payload";
 import { type CardColors, parseHexColor } from "@/domain/colors";
-import { useSettledPreview } from "./useSettledPreview";
+import { createSymbolCache, type SymbolCache } from "./symbolCache";
+import { useDebouncedState } from "./useDebouncedState";
+
+const PREVIEW_DEBOUNCE_MS = 150;
 
 type CardFormOptions = {
 	type: CardType;
@@ -22,52 +25,64 @@ function createBaseline({ type, savedCard, defaultColors }: CardFormOptions): Ca
 	return { type, name: savedCard?.name ?? "", payload, fgColor, bgColor };
 }
 
+/** The only step that runs the encoder while the user types. An invalid colour shows the baseline's. */
+function createPreview(input: CardInput, baseline: CardColors, getSymbol: SymbolCache) {
+	const { content, notices } = validateCard(input);
+	const result = content && getSymbol(content);
+	const colors = {
+		fgColor: parseHexColor(input.fgColor) ?? baseline.fgColor,
+		bgColor: parseHexColor(input.bgColor) ?? baseline.bgColor,
+	};
+	const card: DrawableCard | null =
+		content && result?.isTooLong === false
+			? { ...content, ...colors, symbol: result.symbol }
+			: null;
+	return { card, colors, notices, isTooLong: result?.isTooLong === true };
+}
+
 export function useCardForm(options: CardFormOptions) {
 	const [baseline] = useState(() => createBaseline(options));
-	const [input, setInput] = useState<CardInput>({ ...baseline, ...options.initialInput });
+	const [getSymbol] = useState(() => createSymbolCache(options.savedCard));
 	const [blurredFields, setBlurredFields] = useState<string[]>([]);
+	const {
+		value: input,
+		settledValue: settledInput,
+		updateValue,
+	} = useDebouncedState<CardInput>({ ...baseline, ...options.initialInput }, PREVIEW_DEBOUNCE_MS);
+
 	const validation = useMemo(() => validateCard(input), [input]);
-	const { settledInput, content, notices, result, getSymbol } = useSettledPreview(
-		input,
-		options.savedCard,
+	const preview = useMemo(
+		() => createPreview(settledInput, baseline, getSymbol),
+		[settledInput, baseline, getSymbol],
 	);
 
-	const isTooLong = result?.isTooLong && settledInput.payload === input.payload;
+	const isTooLong = preview.isTooLong && settledInput.payload === input.payload;
 	const errors = isTooLong
 		? [createTooLongError(input.payload), ...validation.errors]
 		: validation.errors;
 
-	const fgColor = parseHexColor(settledInput.fgColor) ?? baseline.fgColor;
-	const bgColor = parseHexColor(settledInput.bgColor) ?? baseline.bgColor;
-	const preview: DrawableCard | null =
-		content && result && !result.isTooLong
-			? { ...content, fgColor, bgColor, symbol: result.symbol }
-			: null;
+	/** Encodes the latest input, even within the debounce interval. Null if it is invalid. */
+	function encodeInput(): EncodedCard | null {
+		if (!validation.card) return null;
+		const result = getSymbol(validation.card);
+		return result.isTooLong ? null : { ...validation.card, symbol: result.symbol };
+	}
 
 	return {
 		input,
 		errors,
+		visibleErrors: errors.filter(
+			(error) => !error.isIncomplete || blurredFields.includes(error.field),
+		),
+		// From the settled input, so that a notice does not flash for each space that is typed.
+		notices: validation.content ? preview.notices : [],
 		preview,
-		previewColors: { fgColor, bgColor },
 		isDirty: JSON.stringify(input) !== JSON.stringify(baseline),
 		updateInput: (changes: Partial<CardInput>) =>
-			setInput((current) => ({ ...current, ...changes })),
+			updateValue((current) => ({ ...current, ...changes })),
 		updatePayload: (changes: CardInput["payload"]) =>
-			setInput((current) => ({ ...current, payload: { ...current.payload, ...changes } })),
+			updateValue((current) => ({ ...current, payload: { ...current.payload, ...changes } })),
 		markBlurred: (field: string) => setBlurredFields((fields) => [...fields, field]),
-		getVisibleError: (field: string) =>
-			errors.find(
-				(error) => error.field === field && (!error.isIncomplete || blurredFields.includes(field)),
-			),
-		getNotices: (field: string) =>
-			validation.content ? notices.filter((notice) => notice.field === field) : [],
-		/** Encodes the latest input, even within the debounce interval. Null if it is invalid. */
-		encodeInput(): EncodedCard | null {
-			const { card } = validation;
-			const latestResult = card && getSymbol(card);
-			return card && latestResult && !latestResult.isTooLong
-				? { ...card, symbol: latestResult.symbol }
-				: null;
-		},
+		encodeInput,
 	};
 }
