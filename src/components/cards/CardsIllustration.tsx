@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
+import { useIsShortWindow } from "@/components/ui/windowClasses";
 import { COLOR_PRESETS } from "@/domain/colors";
 import { BOX_SHADOWS } from "@/theme/metrics";
 import { CodeTile } from "./CodeTile";

@@ -6,7 +6,7 @@ import { IconBox } from "./Icon";
 import type { IconName } from "./icons";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
-import { useIsShortWindow } from "./useIsShortWindow";
+import { useIsShortWindow } from "./windowClasses";
 
 type StatusMessageProps = {
 	title: string;

@@ -1,10 +1,11 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CardThumbnail } from "@/components/cards/CodeTile";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
+import { useIsLargeText } from "@/components/ui/windowClasses";
 import type { Card } from "@/domain/cards/card";
 import { summarizePayload } from "@/domain/cards/payload";
 import { useHaptics } from "@/stores/AppContext";
@@ -28,7 +29,7 @@ export const CardTile = memo(function CardTile({
 	const { t } = useTranslation();
 	const colors = useColors();
 	const playHaptic = useHaptics();
-	const nameLineCount = useWindowDimensions().fontScale > 1 ? 2 : 1;
+	const nameLineCount = useIsLargeText() ? 2 : 1;
 	const summary = summarizePayload(card.type, card.payload);
 	return (
 		<ScalePressable

@@ -1,17 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { IconBox } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
 import { ScreenHeader, ScreenTitle } from "@/components/ui/ScreenHeader";
 import { SectionLabel, Text } from "@/components/ui/Text";
+import { useIsLargeText } from "@/components/ui/windowClasses";
 import { CARD_TYPES, type CardType } from "@/domain/cards/payload";
 import { BOX_SHADOWS, CORNER_RADIUS, SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
-
-/** Above this font scale, two columns would break words. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 type CardTypeScreenProps = {
 	onSelect(type: CardType): void;
@@ -23,8 +21,7 @@ type CardTypeScreenProps = {
 export function CardTypeScreen({ onSelect, onScan, onClose }: CardTypeScreenProps) {
 	const { t } = useTranslation();
 	const backgroundColor = useColors().surface;
-	const cellStyle =
-		useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.fullCell : styles.halfCell;
+	const cellStyle = useIsLargeText() ? styles.fullCell : styles.halfCell;
 	return (
 		<Screen>
 			<ScreenHeader onBack={onClose} />

@@ -1,11 +1,9 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button } from "@/components/ui/Button";
-import { IconButton } from "@/components/ui/IconButton";
 import { Screen, ScreenFooter } from "@/components/ui/Screen";
 import { useBackHandler, useIsScreenVisible } from "@/components/ui/ScreenScope";
+import { useIsLargeText } from "@/components/ui/windowClasses";
 import type { Card } from "@/domain/cards/card";
 import { isDarkColor } from "@/domain/colors";
 import { isBarcode } from "@/domain/symbols/symbol";
@@ -14,6 +12,7 @@ import { SIZES } from "@/theme/metrics";
 import { ImageCapture } from "./ImageCapture";
 import { useImageSharing } from "./useImageSharing";
 import { ViewerCode } from "./ViewerCode";
+import { ViewerActionRow, ViewerToolbar } from "./ViewerControls";
 import { RotatedCaption, ViewerDetails } from "./ViewerDetails";
 import { getViewerColors } from "./viewerColors";
 import { layOutViewer, shouldStartRotated, type ViewerArea } from "./viewerLayout";
@@ -37,9 +36,9 @@ export function CardPresentation({
 	onEdit,
 	onAddWidget,
 }: ViewerActions & { card: Card }) {
-	const { t } = useTranslation();
 	const { brightness } = useServices();
 	const isVisible = useIsScreenVisible();
+	const isLargeText = useIsLargeText();
 	const area = useViewerArea();
 	const [isRotationToggled, setIsRotationToggled] = useState(false);
 	const { isSharing, startSharing, shareImage } = useImageSharing(card.name);
@@ -49,28 +48,19 @@ export function CardPresentation({
 
 	const isRotated = shouldStartRotated(card.symbol, area) !== isRotationToggled;
 	const layout = layOutViewer(card.symbol, area, isRotated);
-	const { text, tintedButton, filledButton } = getViewerColors(card);
-	const code = <ViewerCode card={card} layout={layout} textColor={text} />;
+	const colors = getViewerColors(card);
+	const actionProps = { colors, onAddWidget: () => onAddWidget(card), onShare: startSharing };
+	const code = <ViewerCode card={card} layout={layout} textColor={colors.text} />;
 
-	const toolbarButtons = (
-		<>
-			<IconButton icon="close" label={t("common.close")} colors={tintedButton} onPress={onClose} />
-			<View style={styles.fill} />
-			{isBarcode(card.symbol) && (
-				<IconButton
-					icon="rotate"
-					label={t("viewer.rotate")}
-					colors={tintedButton}
-					onPress={() => setIsRotationToggled(!isRotationToggled)}
-				/>
-			)}
-			<IconButton
-				icon="edit"
-				label={t("common.edit")}
-				colors={tintedButton}
-				onPress={() => onEdit(card)}
-			/>
-		</>
+	const toolbar = (
+		<ViewerToolbar
+			{...actionProps}
+			isVertical={isRotated}
+			hasActions={isRotated || isLargeText}
+			onClose={onClose}
+			onEdit={() => onEdit(card)}
+			onRotate={isBarcode(card.symbol) ? () => setIsRotationToggled(!isRotationToggled) : undefined}
+		/>
 	);
 
 	const rotatedContent = (
@@ -78,24 +68,10 @@ export function CardPresentation({
 			<View style={[styles.fill, styles.rotationFrame]}>
 				<View style={[styles.rotated, { width: layout.codeWidth }]}>
 					{code}
-					<RotatedCaption card={card} color={text} />
+					<RotatedCaption card={card} color={colors.text} />
 				</View>
 			</View>
-			<View style={styles.sideToolbar}>
-				{toolbarButtons}
-				<IconButton
-					icon="pin"
-					label={t("widget.addToHomeScreen")}
-					colors={tintedButton}
-					onPress={() => onAddWidget(card)}
-				/>
-				<IconButton
-					icon="share"
-					label={t("viewer.share")}
-					colors={filledButton}
-					onPress={startSharing}
-				/>
-			</View>
+			{toolbar}
 		</View>
 	);
 
@@ -105,33 +81,14 @@ export function CardPresentation({
 				<View style={[styles.centered, { height: area.height }]}>{code}</View>
 			)}
 			<View style={styles.fill}>
-				<View style={styles.toolbar}>{toolbarButtons}</View>
+				{toolbar}
 				<View style={[styles.fill, styles.centered]}>
 					{layout.arrangement === "stacked" && (
 						<View style={isBarcode(card.symbol) && styles.aboveText}>{code}</View>
 					)}
-					<ViewerDetails card={card} color={text} />
+					<ViewerDetails card={card} color={colors.text} />
 				</View>
-				<ScreenFooter>
-					<View style={styles.actions}>
-						<Button
-							label={t("widget.addToHomeScreen")}
-							icon="pin"
-							variant="secondary"
-							colors={tintedButton}
-							onPress={() => onAddWidget(card)}
-							style={styles.addAction}
-						/>
-						<Button
-							label={t("viewer.share")}
-							icon="share"
-							variant="secondary"
-							colors={filledButton}
-							onPress={startSharing}
-							style={styles.shareAction}
-						/>
-					</View>
-				</ScreenFooter>
+				<ScreenFooter>{!isLargeText && <ViewerActionRow {...actionProps} />}</ScreenFooter>
 			</View>
 		</View>
 	);
@@ -149,17 +106,6 @@ const styles = StyleSheet.create({
 	row: { flexDirection: "row" },
 	centered: { justifyContent: "center" },
 	aboveText: { marginBottom: SIZES.screenMargin },
-	toolbar: {
-		height: SIZES.header,
-		flexDirection: "row",
-		alignItems: "center",
-		gap: 8,
-		paddingHorizontal: SIZES.screenMargin,
-	},
-	sideToolbar: { width: SIZES.header, alignItems: "center", gap: 8, paddingVertical: SIZES.gap },
 	rotationFrame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
 	rotated: { position: "absolute", transform: [{ rotate: "90deg" }] },
-	actions: { flexDirection: "row", gap: 10 },
-	addAction: { flex: 3 },
-	shareAction: { flex: 2 },
 });

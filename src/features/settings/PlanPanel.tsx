@@ -4,6 +4,7 @@ import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ActionRow, Panel, RowContent } from "@/components/ui/Panel";
 import { useToast } from "@/components/ui/Toast";
+import { useIsLargeText } from "@/components/ui/windowClasses";
 import { FREE_CARD_LIMIT, FREE_WIDGET_LIMIT } from "@/domain/entitlement/limits";
 import { useBindings, useCards, useIsPro, useStores } from "@/stores/AppContext";
 import { useColors } from "@/theme/ThemeContext";
@@ -13,6 +14,7 @@ export function PlanPanel({ onUpgrade }: { onUpgrade(): void }) {
 	const { accent } = useColors();
 	const { entitlement } = useStores();
 	const showToast = useToast();
+	const isLargeText = useIsLargeText();
 	const isPro = useIsPro();
 	const [isRestoring, setIsRestoring] = useState(false);
 	const usage = {
@@ -29,6 +31,8 @@ export function PlanPanel({ onUpgrade }: { onUpgrade(): void }) {
 		setIsRestoring(false);
 	}
 
+	const upgradeButton = <Button label={t("common.upgrade")} variant="plain" onPress={onUpgrade} />;
+
 	return (
 		<Panel>
 			{isPro ? (
@@ -43,9 +47,10 @@ export function PlanPanel({ onUpgrade }: { onUpgrade(): void }) {
 					icon="pro"
 					title={t("settings.freePlan")}
 					subtitle={t("settings.freeUsage", usage)}
-					trailing={<Button label={t("common.upgrade")} variant="plain" onPress={onUpgrade} />}
+					trailing={!isLargeText && upgradeButton}
 				/>
 			)}
+			{!isPro && isLargeText && upgradeButton}
 			<ActionRow
 				icon="restore"
 				title={t("settings.restorePurchases")}

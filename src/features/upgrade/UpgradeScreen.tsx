@@ -10,7 +10,7 @@ import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
-import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
+import { useIsShortWindow } from "@/components/ui/windowClasses";
 import { FREE_CARD_LIMIT, FREE_WIDGET_LIMIT } from "@/domain/entitlement/limits";
 import { useIsPro } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";

@@ -5,7 +5,7 @@ import { SelectableCardRow } from "@/components/cards/CardRow";
 import { Panel, PanelItem } from "@/components/ui/Panel";
 import { screenStyles } from "@/components/ui/Screen";
 import { ToggleRow } from "@/components/ui/ToggleRow";
-import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
+import { useIsShortWindow } from "@/components/ui/windowClasses";
 import type { Card } from "@/domain/cards/card";
 import type { WidgetDimensions } from "@/domain/widgets/widgetSize";
 import { useCards } from "@/stores/AppContext";
@@ -14,6 +14,7 @@ import { WidgetStage } from "./WidgetStage";
 
 /** Under a longer list, the toggle would not be found. */
 const MAX_CARD_COUNT_ABOVE_TOGGLE = 4;
+const SPLIT_STAGE_WIDTH = 242;
 
 type WidgetFormProps = {
 	card: Card;
@@ -41,9 +42,10 @@ export function WidgetForm(props: WidgetFormProps) {
 	const { width } = useWindowDimensions();
 	// In landscape, a preview above the list would leave no card in view.
 	const isSplit = useIsShortWindow() && width > SIZES.maxContentWidth;
-	const stageWidth =
-		(isSplit ? width / 2 : Math.min(width, SIZES.maxContentWidth)) - 2 * SIZES.screenMargin;
+	const columnWidth = Math.min(width, SIZES.maxContentWidth) - 2 * SIZES.screenMargin;
+	const stageWidth = isSplit ? SPLIT_STAGE_WIDTH : columnWidth;
 	const isToggleFirst = cards.length > MAX_CARD_COUNT_ABOVE_TOGGLE;
+	const hasHeader = !isSplit || isToggleFirst || sizeControl !== undefined;
 
 	const toggle = (
 		<Panel>
@@ -80,11 +82,13 @@ export function WidgetForm(props: WidgetFormProps) {
 				</PanelItem>
 			)}
 			ListHeaderComponent={
-				<View style={styles.header}>
-					{!isSplit && stage}
-					{sizeControl}
-					{isToggleFirst && toggle}
-				</View>
+				hasHeader ? (
+					<View style={styles.header}>
+						{!isSplit && stage}
+						{sizeControl}
+						{isToggleFirst && toggle}
+					</View>
+				) : null
 			}
 			ListFooterComponent={isToggleFirst ? null : <View style={styles.footer}>{toggle}</View>}
 			windowSize={5}
@@ -94,19 +98,20 @@ export function WidgetForm(props: WidgetFormProps) {
 
 	if (!isSplit) return list;
 	return (
-		<View style={styles.split}>
-			<ScrollView tabIndex={0} style={styles.pane} contentContainerStyle={styles.stagePane}>
+		<View style={[screenStyles.column, styles.split]}>
+			<ScrollView tabIndex={0} style={styles.stagePane} contentContainerStyle={styles.stageContent}>
 				{stage}
 			</ScrollView>
-			<View style={styles.pane}>{list}</View>
+			<View style={styles.listPane}>{list}</View>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	split: { flex: 1, flexDirection: "row" },
-	pane: { flex: 1 },
-	stagePane: { gap: SIZES.gap, paddingLeft: SIZES.screenMargin },
+	split: { flex: 1, flexDirection: "row", paddingRight: 0 },
+	listPane: { flex: 1 },
+	stagePane: { flexGrow: 0, width: SPLIT_STAGE_WIDTH },
+	stageContent: { gap: SIZES.gap },
 	content: { paddingBottom: SIZES.gap },
 	header: { gap: SIZES.gap, paddingBottom: SIZES.gap },
 	footer: { paddingTop: SIZES.gap },
