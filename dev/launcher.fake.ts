@@ -4,8 +4,6 @@ import type { WidgetSize } from "@/domain/widgets/widgetSize";
 import type { WidgetHost } from "@/services/appServices";
 import type { DevStore } from "./devStore";
 
-export type FakeLauncher = ReturnType<typeof createFakeLauncher>;
-
 export function findWidgetEntry(
 	snapshotJson: string | null,
 	widgetId: number,

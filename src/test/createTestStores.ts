@@ -8,7 +8,7 @@ import { createAppStores } from "../stores/appStores";
 import { createDevState, createStorageValues, type InitialData } from "./initialData";
 import { createMemoryStorage } from "./memoryStorage";
 
-export const STATE_MESSAGES = { deleted: "Deleted", locked: "Locked" };
+const STATE_MESSAGES = { deleted: "Deleted", locked: "Locked" };
 
 /** The real stores over in-memory storage and the fake launcher, without React. */
 export function createTestStores(data: InitialData = {}, billing?: Billing) {

@@ -44,6 +44,7 @@ it.each([
 	["an empty file", "", "empty"],
 	["a truncated file", backupText.slice(0, -30), "damaged"],
 	["a file without its cards", JSON.stringify({ ...backup, cards: undefined }), "damaged"],
+	["an invalid version", JSON.stringify({ ...backup, version: "1" }), "damaged"],
 	["another app's JSON", '{"cards":[]}', "foreign"],
 	["a file that is not JSON", "name,code\n", "foreign"],
 	["a newer version", JSON.stringify({ ...backup, version: 2 }), "newerVersion"],

@@ -15,8 +15,9 @@ export type BackupFailure =
 export type BackupContents =
 	{ isReadable: true; records: unknown[] } | { isReadable: false; failure: BackupFailure };
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
-const bodySchema = z.object({ cards: z.array(z.unknown()) });
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
+const newerVersionSchema = z.object({ version: z.int().gt(BACKUP_VERSION) });
+const bodySchema = z.object({ version: z.literal(BACKUP_VERSION), cards: z.array(z.unknown()) });
 
 /** Returns the file's text, or null if it would exceed the limits that an import accepts. */
 export function serializeBackup(cards: Card[]): string | null {
@@ -50,9 +51,8 @@ export function parseBackup(fileText: string): BackupContents {
 		return refuseBackup(text.includes(BACKUP_FORMAT) ? "damaged" : "foreign");
 	}
 
-	const header = headerSchema.safeParse(json).data;
-	if (!header) return refuseBackup("foreign");
-	if (header.version > BACKUP_VERSION) return refuseBackup("newerVersion");
+	if (!formatSchema.safeParse(json).success) return refuseBackup("foreign");
+	if (newerVersionSchema.safeParse(json).success) return refuseBackup("newerVersion");
 	const records = bodySchema.safeParse(json).data?.cards;
 	if (!records) return refuseBackup("damaged");
 	if (records.length > MAX_BACKUP_CARD_COUNT) return refuseBackup("tooManyCards");

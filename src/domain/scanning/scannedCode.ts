@@ -7,7 +7,7 @@ import { countCodePoints, hasBrokenCharacter, hasControlCharacter } from "../tex
 import { GS1_PREFIX, parseScannedCode } from "./parseScannedCode";
 
 /** Formats that the scanner recognises and no card can draw, with their display names. */
-export const UNSUPPORTED_FORMAT_LABELS = {
+const UNSUPPORTED_FORMAT_LABELS = {
 	AZTEC: "Aztec",
 	DATA_MATRIX: "Data Matrix",
 	PDF417: "PDF417",
