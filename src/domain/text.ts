@@ -33,9 +33,16 @@ export function hasControlCharacter(text: string): boolean {
 
 /** Maps full-width ASCII variants, and the decimal digits of every script, to ASCII. */
 export function convertDigitsToAscii(text: string): string {
-	return text
-		.replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize("NFKC"))
-		.replace(/(?![0-9])\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
+	const convertedCharacters = new Map<string, string>();
+	return text.replace(/[\uFF01-\uFF5E]|(?![0-9])\p{Nd}/gu, (character) => {
+		const converted = convertedCharacters.get(character) ?? convertCharacter(character);
+		convertedCharacters.set(character, converted);
+		return converted;
+	});
+}
+
+function convertCharacter(character: string): string {
+	return /\p{Nd}/u.test(character) ? String(getDigitValue(character)) : character.normalize("NFKC");
 }
 
 /** Unicode allocates decimal digits in contiguous ranges that run from 0 to 9. */

@@ -11,6 +11,6 @@ export type CardTypeDefinition<Payload> = {
 	normalize(input: Payload, report: ValidationReport): Payload;
 	/** Returns the text that a scanner reads. */
 	encode(payload: Payload): string;
-	/** Returns one line that identifies the content. It must not contain a password. */
+	/** Returns the text that best identifies the content. */
 	summarize(payload: Payload): string;
 };

@@ -1,11 +1,13 @@
 import { exceedsQrCapacity } from "../symbols/qrCapacity";
 import type { SymbolFormat } from "../symbols/symbol";
+import { getFirstLine } from "../text";
 import { barcodeDefinition } from "./barcode";
 import { contactDefinition } from "./contact";
 import type { CardTypeDefinition } from "./definition";
 import { emailDefinition } from "./email";
 import { paymentDefinition } from "./payment";
 import { phoneDefinition } from "./phone";
+import { removePasswords } from "./secrets";
 import { textDefinition } from "./text";
 import { urlDefinition } from "./url";
 import { checkCharacters, createReport, type FieldError, type FieldNotice } from "./validation";
@@ -99,11 +101,12 @@ export function encodePayload<Type extends CardType>(type: Type, payload: Payloa
 	return DEFINITIONS[type].encode(payload);
 }
 
+/** One line without passwords, for tiles, search and suggested names. */
 export function summarizePayload<Type extends CardType>(
 	type: Type,
 	payload: Payload<Type>,
 ): string {
-	return DEFINITIONS[type].summarize(payload);
+	return getFirstLine(removePasswords(DEFINITIONS[type].summarize(payload)));
 }
 
 export function getSymbolFormat(content: CardContent): SymbolFormat {

@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { encodeUtf8, getFirstLine, hasOuterWhitespace } from "../text";
+import { encodeUtf8, hasOuterWhitespace } from "../text";
 import type { CardTypeDefinition } from "./definition";
 import { checkRequiredText } from "./validation";
-import { maskWifiPassword } from "./wifi";
 
 export const MAX_PAYMENT_LENGTH = 500;
 
@@ -73,5 +72,5 @@ export const paymentDefinition: CardTypeDefinition<PaymentPayload> = {
 		return input;
 	},
 	encode: ({ content }) => content,
-	summarize: ({ content }) => findPaymentScheme(content) ?? getFirstLine(maskWifiPassword(content)),
+	summarize: ({ content }) => findPaymentScheme(content) ?? content,
 };

@@ -7,7 +7,10 @@ const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
 
 /** The national trunk prefix in "+44 (0)20 ...", which is not dialled after a country code. */
-const TRUNK_PREFIX = /^(\(?(?:\+|00)\d{1,3}\)?)\(0\)/;
+const TRUNK_PREFIX = /^(\(?(?:\+|00)\(?\d{1,3}\)?)\(0\)/;
+
+/** The 0 in "+44 (020) ..." is a trunk prefix in most countries, but part of the number in Italy. */
+const AREA_CODE_WITH_ZERO = /^\(?(?:\+|00)\(?\d{1,3}\)?\(0\d/;
 
 /** Returns the digits and any typed plus. Adding a plus would dial another country. */
 export function normalizePhoneNumber(
@@ -15,16 +18,16 @@ export function normalizePhoneNumber(
 	field: string,
 	report: ValidationReport,
 ): string {
-	const number = removeDigitGrouping(input)
-		.replace(/^tel:|[./]/gi, "")
-		.replace(TRUNK_PREFIX, "$1")
-		.replace(/[()]/g, "");
+	const text = removeDigitGrouping(input).replace(/^tel:|[./]/gi, "");
+	const number = text.replace(TRUNK_PREFIX, "$1").replace(/[()]/g, "");
 	const digits = number.replace(/^\+/, "");
 	if (/\D/.test(digits)) {
 		report.errors.push({ field, code: "digitsOnly" });
 	} else if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT) {
 		const isIncomplete = digits.length < MIN_DIGIT_COUNT;
 		report.errors.push({ field, code: "phoneDigitCount", isIncomplete });
+	} else if (AREA_CODE_WITH_ZERO.test(text)) {
+		report.notices.push({ field, code: "phoneAreaCodeZero" });
 	} else if (number === digits) {
 		report.notices.push({ field, code: "phoneWithoutCountryCode" });
 	}

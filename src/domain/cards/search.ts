@@ -35,7 +35,7 @@ function getSearchText(card: Card): string {
 
 /** Returns the cards whose name or summary contains every word of `query`. */
 export function searchCards(cards: Card[], query: string): Card[] {
-	const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+	const words = [...new Set(normalizeSearchText(query).split(/\s+/))].filter(Boolean);
 	if (words.length === 0) return cards;
 	return cards.filter((card) => {
 		const searchText = getSearchText(card);

@@ -1,8 +1,6 @@
 import { z } from "zod";
-import { getFirstLine } from "../text";
 import type { CardTypeDefinition } from "./definition";
 import { checkRequiredText } from "./validation";
-import { maskWifiPassword } from "./wifi";
 
 export const MAX_TEXT_LENGTH = 1000;
 
@@ -22,5 +20,5 @@ export const textDefinition: CardTypeDefinition<TextPayload> = {
 		return input;
 	},
 	encode: ({ text }) => text,
-	summarize: ({ text }) => getFirstLine(maskWifiPassword(text)),
+	summarize: ({ text }) => text,
 };

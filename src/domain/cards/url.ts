@@ -10,7 +10,16 @@ const HOST_WITH_PORT = /^[^:]+:\d{1,5}(?:[/?#]|$)/;
 const NUMERIC_SCHEME = /^(?:tel|sms|smsto|mms|fax|geo):/i;
 
 /** "https//host", "http:/host" and "https://https://host", after "https://" has been added. */
-const MISTYPED_WEB_SCHEME = /^https?:(?!\/\/)|^https?:\/\/https?[:;]?\/\//i;
+const MISTYPED_WEB_SCHEME = /^https?:(?!\/\/)|^https?:\/\/https?[:;.]?\/\//i;
+
+/** A label pasted with the address, as in "Menu: example.com", which would pass for a scheme. */
+const LEADING_LABEL = /^[^:/]+:\s/;
+
+/** Finds punctuation from the text around an address, and a missing host or port. */
+function isInvalidAuthority(authority: string): boolean {
+	const host = authority.slice(authority.lastIndexOf("@") + 1);
+	return /\s/.test(authority) || /[<>"'();,：]|^:|:$/.test(host);
+}
 
 function hasScheme(url: string): boolean {
 	return NUMERIC_SCHEME.test(url) || (SCHEME.test(url) && !HOST_WITH_PORT.test(url));
@@ -32,7 +41,11 @@ export function normalizeUrl(input: string, field: string, report: ValidationRep
 		report.errors.push({ field, code: "urlHasLineBreak" });
 	} else if (webAuthority === "" || /^\/*$/.test(url.replace(SCHEME, ""))) {
 		reportIncomplete(report, field, "urlRequired");
-	} else if (MISTYPED_WEB_SCHEME.test(url) || /\s/.test(webAuthority ?? "")) {
+	} else if (
+		MISTYPED_WEB_SCHEME.test(url) ||
+		LEADING_LABEL.test(url) ||
+		isInvalidAuthority(webAuthority ?? "")
+	) {
 		reportIncomplete(report, field, "urlMalformed");
 	}
 	return url;
@@ -51,9 +64,5 @@ export const urlDefinition: CardTypeDefinition<UrlPayload> = {
 	emptyInput: { url: "" },
 	normalize: ({ url }, report) => ({ url: normalizeUrl(url, "url", report) }),
 	encode: ({ url }) => encodeUrl(url),
-	summarize: ({ url }) =>
-		url
-			.replace(/\/\/[^/?#]*@/, "//")
-			.replace(/^https?:\/\/(?:www\.)?/i, "")
-			.replace(/\/$/, ""),
+	summarize: ({ url }) => url.replace(/^https?:\/\/(?:www\.)?/i, "").replace(/\/$/, ""),
 };

@@ -36,6 +36,7 @@ export type NoticeCode =
 	| "passwordOuterSpace"
 	| "wpaPasswordTooShort"
 	| "phoneWithoutCountryCode"
+	| "phoneAreaCodeZero"
 	| "paymentOuterSpace"
 	| "paymentChecksum"
 	| "paymentBareUpiId"

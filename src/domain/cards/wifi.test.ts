@@ -1,5 +1,4 @@
 import { inspectPayload } from "@/test/inspectPayload";
-import { maskWifiPassword } from "./wifi";
 
 const inspectWifi = (input) =>
 	inspectPayload("wifi", {
@@ -87,29 +86,5 @@ describe("validation", () => {
 
 	it("requires an SSID", () => {
 		expect(inspectWifi({ ssid: "" }).errorCodes).toEqual(["ssidRequired"]);
-	});
-});
-
-describe("maskWifiPassword", () => {
-	it.each([
-		[
-			"an escaped semicolon",
-			String.raw`WIFI:T:WPA;S:a;P:pa\;H:ss;H:false;;`,
-			"WIFI:T:WPA;S:a;P:••••••••;H:false;;",
-		],
-		["an unescaped semicolon", "WIFI:S:a;P:pa;ss;;", "WIFI:S:a;P:••••••••;;"],
-		["the first position", "wifi:p:secret;S:a;;", "wifi:p:••••••••;S:a;;"],
-		["no terminator", "WIFI:S:a;P:secret\\", "WIFI:S:a;P:••••••••"],
-		[
-			"enterprise fields after it",
-			"WIFI:T:WPA2-EAP;S:a;P:secret;E:PEAP;;",
-			"WIFI:T:WPA2-EAP;S:a;P:••••••••;E:PEAP;;",
-		],
-	])("masks a password with %s", (_title, text, expectedText) => {
-		expect(maskWifiPassword(text)).toBe(expectedText);
-	});
-
-	it.each(["WIFI:T:nopass;S:a;P:;H:false;;", "Note: P:12"])("leaves %s unchanged", (text) => {
-		expect(maskWifiPassword(text)).toBe(text);
 	});
 });

@@ -12,8 +12,14 @@ function unescapeVcardText(value: string): string {
 	);
 }
 
+function splitWords(text: string): string[] {
+	return text.split(/[\s,]+/).filter(Boolean);
+}
+
 /** Returns the escaped values by property name, or null if a contact card has no field for one. */
 function parseVcardProperties(text: string): Map<string, string> | null {
+	// Version 2.1 keeps the whitespace of a folded line, and readers disagree on that.
+	if (/^VERSION:2/im.test(text) && /\n[ \t]/.test(text)) return null;
 	const lines = text
 		.replace(/\r?\n[ \t]/g, "")
 		.split(/\r?\n/)
@@ -48,7 +54,8 @@ export function parseVcard(text: string): ContactPayload | null {
 	const nameParts = [prefix, given, middle, family, suffix, ...extraNameParts].filter(Boolean);
 	const fullName = getText("FN") || nameParts.join(" ");
 	const [org, ...departments] = getComponents("ORG");
-	if (!nameParts.every((part = "") => fullName.includes(part.trim()))) return null;
+	const fullNameWords = splitWords(fullName);
+	if (!splitWords(nameParts.join(" ")).every((word) => fullNameWords.includes(word))) return null;
 	if (departments.some(Boolean)) return null;
 
 	return {

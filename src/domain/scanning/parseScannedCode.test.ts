@@ -93,6 +93,8 @@ it.each([
 	["a vCard with a labelled phone number", createVcard("FN:Ada", "TEL;TYPE=FAX:+12025550142")],
 	["a vCard with a department", createVcard("FN:Ada", "ORG:Harbour;Sales")],
 	["a vCard whose FN omits part of N", createVcard("N:Example;Ada;;;", "FN:Ada")],
+	["a vCard whose FN differs from N", createVcard("N:Example;Ad;;;", "FN:Ada Examples")],
+	["a folded vCard 2.1", createVcard("FN:Ada", "TITLE:Head of", " Sales").replace("3.0", "2.1")],
 	["a vCard whose URL has no scheme", createVcard("FN:Ada", "URL:example.com")],
 	["a MECARD with a note", "MECARD:N:Ada;NOTE:Hello;;"],
 	["enterprise WiFi", "WIFI:T:WPA2-EAP;S:Office;E:PEAP;I:ada;P:secret;;"],

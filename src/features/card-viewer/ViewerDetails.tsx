@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
 import { formatBarcodeValue } from "@/domain/cards/barcode";
 import { type Card, getEncodedText } from "@/domain/cards/card";
-import { maskWifiPassword } from "@/domain/cards/wifi";
+import { maskWifiPassword } from "@/domain/cards/secrets";
 import { useServices } from "@/stores/AppContext";
 
 const MAX_LARGE_TEXT_LENGTH = 22;

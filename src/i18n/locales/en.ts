@@ -146,6 +146,7 @@ export const en = {
 		passwordOuterSpace: "Password starts or ends with a space",
 		wpaPasswordTooShort: "WPA passwords have at least 8 characters",
 		phoneWithoutCountryCode: "Add + and a country code for callers abroad",
+		phoneAreaCodeZero: "Most countries leave out the area code’s 0 after a country code",
 		paymentOuterSpace: "Payment text starts or ends with a space or line break",
 		paymentChecksum: "Payment code looks incomplete or mistyped",
 		paymentBareUpiId: "Payment apps may need the full payment link",

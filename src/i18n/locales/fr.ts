@@ -149,6 +149,7 @@ export const fr: Translations = {
 		passwordOuterSpace: "Le mot de passe commence ou finit par une espace",
 		wpaPasswordTooShort: "Un mot de passe WPA compte au moins 8 caractères",
 		phoneWithoutCountryCode: "Ajoutez + et l’indicatif du pays pour les appels de l’étranger",
+		phoneAreaCodeZero: "Dans la plupart des pays, le 0 initial ne se compose pas après l’indicatif",
 		paymentOuterSpace: "Le texte de paiement commence ou finit par une espace ou un saut de ligne",
 		paymentChecksum: "Le code de paiement semble incomplet ou mal saisi",
 		paymentBareUpiId: "Les applications de paiement peuvent exiger le lien complet",
