@@ -10,7 +10,8 @@ import { deviceSystem } from "./system";
 
 export function createDeviceServices(): AppServices {
 	return {
-		storage: createMMKV(),
+		// By default, MMKV discards its whole file after a checksum error.
+		storage: createMMKV({ id: "mmkv.default", recoveryStrategy: "recover-on-error" }),
 		widgetHost: loadCodeWidgetModule(),
 		brightness: createDeviceBrightness(),
 		sharing: deviceSharing,
