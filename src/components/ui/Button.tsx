@@ -34,7 +34,9 @@ function getVariantColors(variant: ButtonVariant, colors: ThemeColors): ButtonCo
 }
 
 export function Button(props: ButtonProps) {
-	const { label, onPress, variant = "primary", icon, isDisabled, isBusy, style } = props;
+	const { label, onPress, variant = "primary", icon, style } = props;
+	// Android keeps a view disabled when the state changes from true to undefined.
+	const { isDisabled = false, isBusy = false } = props;
 	const themeColors = useColors();
 	const colors = props.colors ?? getVariantColors(variant, themeColors);
 	const isFilled = variant === "primary" || variant === "destructive";

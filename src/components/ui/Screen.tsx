@@ -2,6 +2,7 @@ import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "@/theme/metrics";
 import { useColors, useIsDarkTheme } from "@/theme/ThemeContext";
@@ -40,19 +41,30 @@ export function useBottomPadding(): number {
 	return useSafeAreaInsets().bottom + SIZES.screenMargin;
 }
 
-type ScreenBodyProps = { hasFooter?: boolean; children: ReactNode };
+type ScreenBodyProps = {
+	hasFooter?: boolean;
+	/** The window is not resized for the keyboard, so the body has to scroll a focused field into view. */
+	hasTextFields?: boolean;
+	children: ReactNode;
+};
 
-export function ScreenBody({ hasFooter = false, children }: ScreenBodyProps) {
+export function ScreenBody({
+	hasFooter = false,
+	hasTextFields = false,
+	children,
+}: ScreenBodyProps) {
 	const bottomPadding = useBottomPadding();
 	const paddingBottom = hasFooter ? SIZES.gap : bottomPadding;
+	const Container = hasTextFields ? KeyboardAwareScrollView : ScrollView;
 	return (
-		<ScrollView
+		<Container
+			{...(hasTextFields && { bottomOffset: SIZES.touchTarget })}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[screenStyles.column, styles.body, { paddingBottom }]}
 		>
 			{children}
-		</ScrollView>
+		</Container>
 	);
 }
 

@@ -31,13 +31,13 @@ export const CardTile = memo(function CardTile({
 	const playHaptic = useHaptics();
 	const nameLineCount = useIsLargeText() ? 2 : 1;
 	const summary = summarizePayload(card.type, card.payload);
+	const hintParts = [t(`types.${card.type}.label`), summary, hasWidget && t("list.hasWidget")];
 	return (
 		<ScalePressable
 			aria-label={card.name}
-			accessibilityHint={`${t(`types.${card.type}.label`)}, ${summary}`}
+			accessibilityHint={hintParts.filter(Boolean).join(", ")}
 			accessibilityActions={[{ name: "edit", label: t("common.edit") }]}
 			onAccessibilityAction={(event) => event.nativeEvent.actionName === "edit" && onEdit(card)}
-			accessibilityValue={hasWidget ? { text: t("list.hasWidget") } : undefined}
 			onPress={() => onOpen(card)}
 			onLongPress={() => {
 				playHaptic("longPress");

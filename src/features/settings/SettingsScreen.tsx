@@ -47,7 +47,7 @@ export function SettingsScreen({ onOpenPage, onUpgrade, onClose }: SettingsScree
 	return (
 		<Screen>
 			<ScreenHeader onBack={onClose} />
-			<ScreenBody>
+			<ScreenBody hasTextFields>
 				<ScreenTitle>{t("settings.title")}</ScreenTitle>
 				<PlanPanel onUpgrade={onUpgrade} />
 
