@@ -98,6 +98,37 @@ describe("a widget tap", () => {
 		expect(getButton("Code for Card 2")).toBeOnTheScreen();
 	});
 
+	it.each([
+		["photo", ["New card", "From a photo"], "scanner", "scanPhoto"],
+		["file", ["Settings", "Import a backup"], "files", "pickFile"],
+	])(
+		"keeps its viewer when the open %s picker is cancelled",
+		async (_title, buttonNames, service, method) => {
+			const app = await renderApp(twoWidgets);
+			let resolvePicker = () => {};
+			app.services[service][method] = () =>
+				new Promise((resolve) => {
+					resolvePicker = resolve;
+				});
+			await pressButtons(...buttonNames);
+			await tapWidget(app, 1);
+
+			await runAndSettle(() => resolvePicker(null));
+
+			expect(getButton("Code for Card 1")).toBeOnTheScreen();
+		},
+	);
+
+	it("leads back to the card's open editor, not to a second one", async () => {
+		const app = await renderApp(twoWidgets);
+		await pressButtons("Card 1", "Edit");
+		await tapWidget(app, 1);
+
+		await pressButtons("Edit");
+
+		expect(screen.getAllByText("Edit URL", { includeHiddenElements: true })).toHaveLength(1);
+	});
+
 	it("opens the list with a message for an unknown card", async () => {
 		const phone = createTestPhone({ cards });
 		jest.spyOn(phone.services.widgetHost, "consumeLaunchRequest").mockReturnValueOnce("unknown");

@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import type { ComponentType } from "react";
 import { BackupImportScreen } from "@/features/backup-import/BackupImportScreen";
 import { CardEditorScreen } from "@/features/card-editor/CardEditorScreen";
@@ -8,14 +9,15 @@ import { CreditsScreen, PrivacyScreen, WidgetHelpScreen } from "@/features/setti
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
 import { UpgradeScreen } from "@/features/upgrade/UpgradeScreen";
 import { PinWidgetScreen } from "@/features/widget-configuration/PinWidgetScreen";
-import { popRoutes, type RouteParams, type RouteProps } from "./navigation";
+import { dispatchToRoute, popRoutes, type RouteParams, type RouteProps } from "./navigation";
 
 export type DeferredRouteName = Exclude<keyof RouteParams, "cardList" | "cardViewer">;
 
 function CardTypeRoute({ navigation }: RouteProps<"cardType">) {
 	return (
 		<CardTypeScreen
-			onSelect={(type) => navigation.navigate("cardEditor", { type })}
+			// A second tap during the transition would change the type of the open editor.
+			onSelect={(type) => navigation.isFocused() && navigation.navigate("cardEditor", { type })}
 			onScan={(source) => navigation.navigate("scan", { source })}
 			onClose={navigation.goBack}
 		/>
@@ -43,8 +45,14 @@ function ScanRoute({ navigation, route }: RouteProps<"scan">) {
 	return (
 		<ScanScreen
 			source={route.params.source}
-			onScanned={(input) => navigation.replace("cardEditor", { type: input.type, input })}
-			onClose={navigation.goBack}
+			onScanned={(input) =>
+				dispatchToRoute(
+					navigation,
+					route.key,
+					StackActions.replace("cardEditor", { type: input.type, input }),
+				)
+			}
+			onClose={() => dispatchToRoute(navigation, route.key, StackActions.pop())}
 		/>
 	);
 }
@@ -83,12 +91,13 @@ function SettingsRoute({ navigation }: RouteProps<"settings">) {
 	);
 }
 
-function BackupImportRoute({ navigation }: RouteProps<"backupImport">) {
+function BackupImportRoute({ navigation, route }: RouteProps<"backupImport">) {
+	const closeRoute = () => dispatchToRoute(navigation, route.key, StackActions.pop());
 	return (
 		<BackupImportScreen
-			onImported={navigation.popToTop}
+			onImported={() => (navigation.isFocused() ? navigation.popToTop() : closeRoute())}
 			onUpgrade={() => navigation.navigate("upgrade", { reason: "importLimit" })}
-			onClose={navigation.goBack}
+			onClose={closeRoute}
 		/>
 	);
 }

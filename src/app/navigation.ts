@@ -1,4 +1,6 @@
+import type { StackActionType } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Card } from "@/domain/cards/card";
 import type { EditorTarget } from "@/features/card-editor/CardEditorScreen";
 import type { ScanSource } from "@/features/card-import/useScanFlow";
 import type { UpgradeReason } from "@/features/upgrade/UpgradeScreen";
@@ -42,4 +44,29 @@ export function popRoutes(
 ): void {
 	if (navigation.getState().routes.length > routeCount) navigation.pop(routeCount);
 	else navigation.reset({ routes: [{ name: "cardList" }] });
+}
+
+/**
+ * Applies `action` to the route itself and not to the top of the stack. A widget tap can put the
+ * viewer above a route that is still waiting for a picker.
+ */
+export function dispatchToRoute(
+	navigation: Pick<Navigation, "getState" | "dispatch">,
+	routeKey: string,
+	action: StackActionType,
+): void {
+	navigation.dispatch({ ...action, source: routeKey, target: navigation.getState().key });
+}
+
+/** Returns to the card's editor if one is open, because a second one's save would be overwritten. */
+export function openEditor(
+	navigation: Pick<Navigation, "getState" | "navigate" | "pop">,
+	{ id, type }: Card,
+): void {
+	const { routes } = navigation.getState();
+	const editorIndex = routes.findIndex(
+		({ name, params }) => name === "cardEditor" && (params as EditorTarget).cardId === id,
+	);
+	if (editorIndex < 0) navigation.navigate("cardEditor", { cardId: id, type });
+	else navigation.pop(routes.length - 1 - editorIndex);
 }

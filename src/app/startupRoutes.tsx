@@ -3,7 +3,7 @@ import type { Card } from "@/domain/cards/card";
 import { CardListScreen } from "@/features/card-list/CardListScreen";
 import { CardViewerScreen } from "@/features/card-viewer/CardViewerScreen";
 import { useRemainingCardCount, useServices, useStores } from "@/stores/AppContext";
-import { openPinWidget, popRoutes, type RouteProps } from "./navigation";
+import { openEditor, openPinWidget, popRoutes, type RouteProps } from "./navigation";
 
 export function CardListRoute({ navigation }: RouteProps<"cardList">) {
 	const stores = useStores();
@@ -12,10 +12,7 @@ export function CardListRoute({ navigation }: RouteProps<"cardList">) {
 		({ id }: Card) => navigation.navigate("cardViewer", { cardId: id }),
 		[navigation],
 	);
-	const editCard = useCallback(
-		({ id, type }: Card) => navigation.navigate("cardEditor", { cardId: id, type }),
-		[navigation],
-	);
+	const editCard = useCallback((card: Card) => openEditor(navigation, card), [navigation]);
 	return (
 		<CardListScreen
 			onOpenCard={openCard}
@@ -26,7 +23,7 @@ export function CardListRoute({ navigation }: RouteProps<"cardList">) {
 					: navigation.navigate("upgrade", { reason: "cardLimit", next: { name: "cardType" } })
 			}
 			onResumeDraft={({ cardId, input }) =>
-				navigation.navigate("cardEditor", { cardId, type: input.type, input })
+				navigation.navigate("cardEditor", { cardId, type: input.type })
 			}
 			onAddWidget={() => openPinWidget(navigation, stores)}
 			onReorder={() => navigation.navigate("cardOrder")}
@@ -50,7 +47,7 @@ export function CardViewerRoute({ navigation, route }: RouteProps<"cardViewer">)
 		<CardViewerScreen
 			cardId={route.params.cardId}
 			onClose={closeViewer}
-			onEdit={({ id, type }) => navigation.navigate("cardEditor", { cardId: id, type })}
+			onEdit={(card) => openEditor(navigation, card)}
 			onAddWidget={({ id }) => openPinWidget(navigation, stores, id)}
 		/>
 	);

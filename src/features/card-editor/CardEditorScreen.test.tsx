@@ -164,6 +164,17 @@ describe("unsaved input", () => {
 		expect(screen.getByLabelText("Web address").props.value).toBe("example.com");
 	});
 
+	it("is restored when the same card is edited again", async () => {
+		const app = await renderApp({ cards: createTestCards(1) });
+		await pressButtons("Card 1", "Edit");
+		typeText("Card name", "Half typed");
+		await restartAfterProcessDeath(app);
+
+		await pressButtons("Card 1", "Edit");
+
+		expect(screen.getByLabelText("Card name").props.value).toBe("Half typed");
+	});
+
 	it("is not offered again once it has been saved", async () => {
 		const app = await restartAfterProcessDeath(await openFilledEditor());
 		await pressButtons("Continue", "Save");
@@ -172,4 +183,20 @@ describe("unsaved input", () => {
 
 		expect(screen.queryByText("You have unsaved changes")).toBeNull();
 	});
+});
+
+it("tells Android explicitly that Save is no longer disabled", async () => {
+	await openFilledEditor();
+
+	expect(getButton("Save").props.accessibilityState.disabled).toBe(false);
+});
+
+it("keeps its type when a second type is tapped during the transition", async () => {
+	await renderApp();
+	await pressButtons("Create");
+	const buttons = [getButton("Phone"), getButton("Barcode")];
+
+	for (const button of buttons) await runAndSettle(() => fireEvent.press(button));
+
+	expect(screen.getByText("New phone number")).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ export type EditorTarget = {
 	type: CardType;
 	/** Absent for a new card. */
 	cardId?: string;
-	/** Unsaved values to start with, from a scan or a draft. */
+	/** Scanned values to start with. Without them, the editor continues any draft of the card. */
 	input?: Partial<CardInput>;
 };
 
@@ -42,13 +42,16 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 	const { type, onClose, onSaved, onDeleted, onLimitReached } = props;
 	const { t } = useTranslation();
 	const { system } = useServices();
-	const { cards } = useStores();
+	const { cards, drafts } = useStores();
 	const { defaultFg, defaultBg } = useSettings();
 	const playHaptic = useHaptics();
 	const showToast = useToast();
 	const [cardId] = useState(() => props.cardId ?? system.createUuid());
 	// Read once, so that the screen does not change while it animates out after Save or Delete.
 	const [savedCard] = useState(useCard(cardId));
+	const [initialInput] = useState(
+		() => props.input ?? drafts.getState().drafts.find((draft) => draft.cardId === cardId)?.input,
+	);
 	const [openSheet, setOpenSheet] = useState<"delete" | "discard" | null>(null);
 	const [hasWriteFailed, setHasWriteFailed] = useState(false);
 	const [footerHeight, setFooterHeight] = useState(0);
@@ -56,7 +59,7 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 	const exitGuardRef = useRef(false);
 
 	const defaultColors = { fgColor: defaultFg, bgColor: defaultBg };
-	const form = useCardForm({ type, savedCard, defaultColors, initialInput: props.input });
+	const form = useCardForm({ type, savedCard, defaultColors, initialInput });
 	const { fgColor, bgColor } = form.input;
 	const fields = [NAME_FIELD, ...FORMS[type](form.input.payload)];
 	useDraftPersistence(cardId, form.isDirty && !hasExited ? form.input : null);
