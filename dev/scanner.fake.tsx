@@ -20,6 +20,8 @@ const CODES_BY_MODE = {
 	denied: [WIFI_CODE],
 	cancelled: [],
 	unavailable: [],
+	/** The camera preview throws, which shows the error boundary. */
+	throwing: [],
 } satisfies Record<string, ScannedCode[]>;
 
 export type ScannerMode = keyof typeof CODES_BY_MODE;
@@ -32,6 +34,7 @@ export function createFakeScanner(devStore: DevStore): Scanner {
 
 	/** A tap on the preview stands in for pointing the camera at the code. */
 	function CameraPreview({ isTorchOn, onScan, onError }: CameraPreviewProps) {
+		if (getMode() === "throwing") throw new Error("scannerMode is throwing");
 		return (
 			<Pressable
 				role="button"

@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { openScreenState, SCREEN_STATES } from "./support/screenStates";
+import { openScreenState, PROVOKED_ERROR, SCREEN_STATES } from "./support/screenStates";
 import { expect, test } from "./support/test";
 
 const MIN_TARGET_SIZE = 48;
@@ -27,7 +27,7 @@ async function findSmallTargets(page) {
 // The fake home screen is not part of the app.
 const appStates = Object.entries(SCREEN_STATES).filter(([name]) => !name.startsWith("widgets-"));
 
-test.use({ viewport: { width: 320, height: 640 } });
+test.use({ viewport: { width: 320, height: 640 }, expectedConsoleError: PROVOKED_ERROR });
 
 for (const [name, state] of appStates) {
 	test(`${name} is accessible in light and dark`, async ({ app, page }) => {

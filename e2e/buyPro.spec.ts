@@ -5,26 +5,26 @@ const STORE_UNAVAILABLE = "Store unavailable, try again";
 const threeCards = createTestCards(3);
 
 test("a free user with 3 cards gets Upgrade from +, and no card is created", async ({ app }) => {
-	await app.start({ cards: threeCards });
+	await app.startApp({ cards: threeCards });
 
-	await app.tap("New card");
+	await app.tapButtons("New card");
 	await expect(app.getText("You’ve used all 3 free cards.")).toBeVisible();
 
-	await app.tap("Close");
+	await app.tapButtons("Close");
 	await expect(app.getText("3/3")).toBeVisible();
 });
 
 test("Restore after a reinstall removes the limits and the ads", async ({ app, page }) => {
-	await app.start();
-	await app.tap("Upgrade", "Buy for $2.99", "Continue");
+	await app.startApp();
+	await app.tapButtons("Upgrade", "Buy for $2.99", "Continue");
 	await app.restartWith("Reinstall");
 	await expect(page.getByTestId("ad-banner")).toBeVisible();
 
-	await app.tap("Upgrade", "Restore", "Continue");
+	await app.tapButtons("Upgrade", "Restore", "Continue");
 	for (const name of ["A", "B", "C", "D"]) {
 		await app.openNewCard("Text");
 		await app.fillFields({ "Card name": name, Text: name });
-		await app.tap("Save");
+		await app.tapButtons("Save");
 	}
 
 	await expect(app.getButton("D")).toBeVisible();
@@ -33,15 +33,15 @@ test("Restore after a reinstall removes the limits and the ads", async ({ app, p
 
 test.describe("billing", () => {
 	async function openUpgrade(app, billingMode) {
-		await app.start({ cards: threeCards });
+		await app.startApp({ cards: threeCards });
 		await app.setDevOption(`Billing: ${billingMode}`);
-		await app.tap("New card");
+		await app.tapButtons("New card");
 	}
 
 	test("a purchase continues to the type picker", async ({ app }) => {
 		await openUpgrade(app, "succeed");
 
-		await app.tap("Buy for $2.99", "Continue");
+		await app.tapButtons("Buy for $2.99", "Continue");
 
 		await expect(app.getButton("WiFi")).toBeVisible();
 	});
@@ -51,7 +51,7 @@ test.describe("billing", () => {
 		await openUpgrade(app, "slow");
 		await app.getButton("Buy for $2.99").waitFor();
 		await page.clock.pauseAt(Date.now() + 60_000);
-		await app.tap("Buy for $2.99");
+		await app.tapButtons("Buy for $2.99");
 		await expect(app.getText("Waiting for the store")).toBeVisible();
 
 		await page.clock.fastForward(15_000);
@@ -64,7 +64,7 @@ test.describe("billing", () => {
 	test("a failing store says that it is unavailable", async ({ app }) => {
 		await openUpgrade(app, "fail");
 
-		await app.tap("Buy");
+		await app.tapButtons("Buy");
 
 		await expect(app.getText(STORE_UNAVAILABLE)).toBeVisible();
 	});
@@ -72,7 +72,7 @@ test.describe("billing", () => {
 	test("a cancelled purchase shows no message", async ({ app, page }) => {
 		await openUpgrade(app, "cancel");
 
-		await app.tap("Buy for $2.99");
+		await app.tapButtons("Buy for $2.99");
 
 		await expect(app.getButton("Buy for $2.99")).toBeEnabled();
 		await expect(page.getByRole("alert")).toHaveCount(0);
@@ -81,21 +81,21 @@ test.describe("billing", () => {
 	test("an empty restore says that there is nothing to restore", async ({ app }) => {
 		await openUpgrade(app, "emptyRestore");
 
-		await app.tap("Restore");
+		await app.tapButtons("Restore");
 
 		await expect(app.getText("No purchase to restore")).toBeVisible();
 	});
 
 	test("a Pro user is told so", async ({ app }) => {
-		await app.start({ isPro: true });
+		await app.startApp({ isPro: true });
 
-		await app.tap("Settings", "Codetile Pro");
+		await app.tapButtons("Settings", "Codetile Pro");
 
 		await expect(app.getText("You already have Pro.")).toBeVisible();
 	});
 
 	test("a refund is noticed after start, and every card stays", async ({ app }) => {
-		await app.start({ cards: createTestCards(4), isPro: true, dev: { ownsPro: false } });
+		await app.startApp({ cards: createTestCards(4), isPro: true, dev: { ownsPro: false } });
 
 		await expect(app.getText("4/3")).toBeVisible();
 	});
@@ -110,7 +110,7 @@ test.describe("ads", () => {
 	};
 
 	test("the banner covers nothing", async ({ app, page }) => {
-		await app.start({ cards: threeCards });
+		await app.startApp({ cards: threeCards });
 
 		const banner = await page.getByTestId("ad-banner").boundingBox();
 
@@ -119,10 +119,10 @@ test.describe("ads", () => {
 
 	for (const mode of ["none", "offline", "slow", "refused", "throwing"]) {
 		test(`the slot leaves no gap in ${mode} mode`, async ({ app, page }) => {
-			await app.start({ cards: threeCards });
+			await app.startApp({ cards: threeCards });
 			await app.setDevOption(`Ads: ${mode}`);
 
-			await app.tap("Settings", "Back");
+			await app.tapButtons("Settings", "Back");
 
 			await expect(page.getByTestId("ad-banner")).toHaveCount(0);
 			expect(await getAddButtonBottom(app)).toBe(844 - 16);

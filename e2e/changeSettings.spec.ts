@@ -2,19 +2,19 @@ import { version } from "../package.json";
 import { expect, test } from "./support/test";
 
 test("default colours apply to the next new card", async ({ app }) => {
-	await app.start();
-	await app.tap("Settings");
+	await app.startApp();
+	await app.tapButtons("Settings");
 
 	await app.fillFields({ Background: " fed " });
-	await app.tap("Back");
+	await app.tapButtons("Back");
 	await app.openNewCard("Text");
 
 	await expect(app.getField("Background")).toHaveValue("#FFEEDD");
 });
 
 test("default colours with low contrast get the warning", async ({ app }) => {
-	await app.start();
-	await app.tap("Settings");
+	await app.startApp();
+	await app.tapButtons("Settings");
 
 	await app.fillFields({ Background: "#222222" });
 
@@ -22,8 +22,8 @@ test("default colours with low contrast get the warning", async ({ app }) => {
 });
 
 test("the dark appearance survives a reload", async ({ app, page }) => {
-	await app.start();
-	await app.tap("Settings");
+	await app.startApp();
+	await app.tapButtons("Settings");
 
 	await app.getRadio("Dark").click();
 	await page.reload();
@@ -32,17 +32,17 @@ test("the dark appearance survives a reload", async ({ app, page }) => {
 });
 
 test("Restore purchases reports its result", async ({ app }) => {
-	await app.start({ dev: { ownsPro: true } });
+	await app.startApp({ dev: { ownsPro: true } });
 
-	await app.tap("Settings", "Restore purchases");
+	await app.tapButtons("Settings", "Restore purchases");
 
 	await expect(app.getText("Pro restored")).toBeVisible();
 });
 
 test("the app's version is shown", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 
-	await app.tap("Settings");
+	await app.tapButtons("Settings");
 
 	await expect(app.getText(`Version ${version}`)).toBeVisible();
 });
@@ -51,7 +51,7 @@ test.describe("on a French phone", () => {
 	test.use({ locale: "fr-FR" });
 
 	test("the app is in French", async ({ app }) => {
-		await app.start();
+		await app.startApp();
 
 		await expect(app.getText("Aucune carte pour l’instant")).toBeVisible();
 	});

@@ -5,18 +5,18 @@ import { expect, test } from "./support/test";
 const CAFE_TEXT = String.raw`WIFI:T:WPA;S:Cafe;P:pa\;ss;H:false;;`;
 
 test("a fresh install shows no cards and 0/3", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 
 	await expect(app.getText("No cards yet")).toBeVisible();
 	await expect(app.getText("0/3")).toBeVisible();
 });
 
 test("a WiFi card saves and decodes with its semicolon escaped", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("WiFi");
 
 	await app.fillFields({ "Card name": "Cafe", "Network name": "Cafe", Password: "pa;ss" });
-	await app.tap("Save");
+	await app.tapButtons("Save");
 
 	await app.expectCode(app.getButton("Cafe"), CAFE_TEXT);
 });
@@ -25,30 +25,30 @@ test("a new card goes on the home screen, follows an edit and opens full screen"
 	app,
 	page,
 }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("WiFi");
 	await app.fillFields({ "Card name": "Cafe", "Network name": "Cafe", Password: "pa;ss" });
-	await app.tap("Save");
+	await app.tapButtons("Save");
 
 	await app.placeWidget("2x2");
-	await app.tap("Add widget");
+	await app.tapButtons("Add widget");
 	await app.expectCode(app.getButton("Widget 1"), CAFE_TEXT);
 
-	await app.tap("Open Codetile");
+	await app.tapButtons("Open Codetile");
 	await app.openEditor("Cafe");
 	await app.fillFields({ "Card name": "Guest WiFi" });
 	await app.getRadio("Blue").click();
-	await app.tap("Save");
+	await app.tapButtons("Save");
 
 	await app.pressHome();
 	await expect(app.getButton("Widget 1")).toHaveText("Guest WiFi");
-	await app.tap("Widget 1");
+	await app.tapButtons("Widget 1");
 	await expect(app.getViewerCode("Guest WiFi").locator("path")).toHaveAttribute("fill", "#1B2A78");
 	await app.expectCode(page.locator("body"), CAFE_TEXT);
 });
 
 test("the preview follows the URL field as it is typed", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("URL");
 
 	await app.getField("Web address").pressSequentially("example.com");
@@ -63,18 +63,18 @@ test("the preview follows the URL field as it is typed", async ({ app }) => {
 });
 
 test("twelve EAN-13 digits save with their check digit", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("Barcode");
 	await app.getRadio("EAN-13").click();
 
 	await app.fillFields({ "Card name": "Gym", Number: "400638133393" });
-	await app.tap("Save");
+	await app.tapButtons("Save");
 
 	await app.expectCode(app.getButton("Gym"), "4006381333931");
 });
 
 test("a wrong check digit shows an inline error and disables Save", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("Barcode");
 	await app.getRadio("EAN-13").click();
 
@@ -109,24 +109,24 @@ const SAMPLE_INPUTS = {
 for (const card of createSampleCards()) {
 	test(`a typed ${card.name} card survives a reload and decodes`, async ({ app, page }) => {
 		const [typeLabel, option, values] = SAMPLE_INPUTS[card.name];
-		await app.start();
+		await app.startApp();
 		await app.openNewCard(typeLabel);
 		if (option) await app.getRadio(option).click();
 		await app.fillFields({ "Card name": "Sample", ...values });
-		await app.tap("Save");
+		await app.tapButtons("Save");
 
 		await page.reload();
-		await app.tap("Sample");
+		await app.tapButtons("Sample");
 
 		await app.expectCode(app.getViewerCode("Sample"), getZxingText(card, getEncodedText(card)));
 	});
 }
 
 test("a palette sets one colour and leaves the other", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("Text");
 
-	await app.tap("Pick a background colour");
+	await app.tapButtons("Pick a background colour");
 	await app.getRadio("Teal").click();
 
 	await expect(app.getField("Background")).toHaveValue("#D9F2F7");
@@ -134,22 +134,22 @@ test("a palette sets one colour and leaves the other", async ({ app }) => {
 });
 
 test("Back asks before it discards typed input", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("Text");
 	await app.fillFields({ Text: "Unsaved" });
 
 	await app.pressBack();
-	await app.tap("Keep editing");
+	await app.tapButtons("Keep editing");
 	await expect(app.getField("Text")).toHaveValue("Unsaved");
 
-	await app.tap("Back", "Discard");
+	await app.tapButtons("Back", "Discard");
 	await expect(app.getText("Already have a code?")).toBeVisible();
 });
 
 test("Back closes a sheet before it leaves the editor", async ({ app, page }) => {
-	await app.start({ cards: createTestCards(1) });
+	await app.startApp({ cards: createTestCards(1) });
 	await app.openEditor("Card 1");
-	await app.tap("Delete card");
+	await app.tapButtons("Delete card");
 	await expect(page.getByRole("dialog")).toBeVisible();
 
 	await app.pressBack();
@@ -159,21 +159,21 @@ test("Back closes a sheet before it leaves the editor", async ({ app, page }) =>
 });
 
 test("deleting a card from its viewer asks first and returns to the list", async ({ app }) => {
-	await app.start({ cards: createTestCards(2) });
+	await app.startApp({ cards: createTestCards(2) });
 
-	await app.tap("Card 1", "Edit", "Delete card", "Delete");
+	await app.tapButtons("Card 1", "Edit", "Delete card", "Delete");
 
 	await expect(app.getText("1/3")).toBeVisible();
 	await expect(app.getButton("Card 1")).toBeHidden();
 });
 
 test("unsaved input is offered again after the process has ended", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.openNewCard("WiFi");
 	await app.fillFields({ "Network name": "Half typed" });
 
 	await app.restartWith("End process");
-	await app.tap("Open Codetile", "Continue");
+	await app.tapButtons("Open Codetile", "Continue");
 
 	await expect(app.getField("Network name")).toHaveValue("Half typed");
 });

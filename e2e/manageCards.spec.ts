@@ -17,7 +17,7 @@ test("search ignores case and accents, and has a no-results state", async ({ app
 		name: "Crêperie",
 		sortOrder: 9,
 	});
-	await app.start({ cards: [...createTestCards(6), cafeCard], isPro: true });
+	await app.startApp({ cards: [...createTestCards(6), cafeCard], isPro: true });
 
 	await app.fillFields({ "Search cards": "CREPE" });
 	await expect(app.getButton("Crêperie")).toBeVisible();
@@ -28,8 +28,8 @@ test("search ignores case and accents, and has a no-results state", async ({ app
 });
 
 test("dragging a card stores the new order", async ({ app, page }) => {
-	await app.start({ cards: createTestCards(3) });
-	await app.tap("Reorder cards");
+	await app.startApp({ cards: createTestCards(3) });
+	await app.tapButtons("Reorder cards");
 	const { x, y, height } = await app.getButton("Card 1").boundingBox();
 
 	await page.mouse.move(x + 100, y + height / 2);
@@ -46,25 +46,25 @@ test("a backup of every type gives the same codes, in order, on a new phone", as
 	page,
 }) => {
 	const cards = createSampleCards();
-	await app.start({ cards, isPro: true });
+	await app.startApp({ cards, isPro: true });
 	const download = page.waitForEvent("download");
-	await app.tap("Settings", "Back up to a file");
+	await app.tapButtons("Settings", "Back up to a file");
 	await expect(app.getText(/includes your WiFi passwords/)).toBeVisible();
-	await app.tap("Choose where to save");
+	await app.tapButtons("Choose where to save");
 	const file = readFileSync(await (await download).path());
 
-	await app.start({ isPro: true });
+	await app.startApp({ isPro: true });
 	await app.importBackup(file);
-	await app.tap("Add 14 cards");
+	await app.tapButtons("Add 14 cards");
 
 	await expect(app.getText("14 cards added")).toBeVisible();
 	expect(await app.readStoredJson("cards")).toEqual(cards);
 });
 
 test("a repeated import adds nothing", async ({ app }) => {
-	await app.start({ isPro: true });
+	await app.startApp({ isPro: true });
 	await app.importBackup(backupText);
-	await app.tap("Add 5 cards");
+	await app.tapButtons("Add 5 cards");
 
 	await app.importBackup(backupText);
 
@@ -72,41 +72,41 @@ test("a repeated import adds nothing", async ({ app }) => {
 });
 
 test("a free user chooses which cards fit", async ({ app, page }) => {
-	await app.start({ cards: createTestCards(1) });
+	await app.startApp({ cards: createTestCards(1) });
 	await app.importBackup(backupText);
 
 	await page.getByRole("checkbox", { name: "Card 2" }).click();
 	await page.getByRole("checkbox", { name: "Card 5" }).click();
 	await page.getByRole("checkbox", { name: "Card 4" }).click();
-	await app.tap("Add 2 cards");
+	await app.tapButtons("Add 2 cards");
 
 	await expect.poll(() => readCardNames(app)).toEqual(["Card 1", "Card 3", "Card 5"]);
 });
 
 test("a free user who upgrades imports every card", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.importBackup(backupText);
 
-	await app.tap("Upgrade", "Buy for $2.99", "Continue");
+	await app.tapButtons("Upgrade", "Buy for $2.99", "Continue");
 
 	await expect(app.getButton("Add 5 cards")).toBeEnabled();
 });
 
 test("an invalid card is listed with its reason and the rest import", async ({ app }) => {
-	await app.start({ isPro: true });
+	await app.startApp({ isPro: true });
 	await app.importBackup(backupText.replace("https://example.com/2", "https://"));
 	await expect(app.getText("Enter a web address")).toBeVisible();
 
-	await app.tap("Add 4 cards");
+	await app.tapButtons("Add 4 cards");
 
 	await expect.poll(() => readCardNames(app)).toEqual(["Card 1", "Card 3", "Card 4", "Card 5"]);
 });
 
 test("an import on a full disk adds no card", async ({ app }) => {
-	await app.start({ cards: createTestCards(1), isPro: true, dev: { isDiskFull: true } });
+	await app.startApp({ cards: createTestCards(1), isPro: true, dev: { isDiskFull: true } });
 	await app.importBackup(backupText);
 
-	await app.tap("Add 4 cards");
+	await app.tapButtons("Add 4 cards");
 
 	await expect(app.getText(/no cards were added/)).toBeVisible();
 	expect(await readCardNames(app)).toEqual(["Card 1"]);
@@ -120,7 +120,7 @@ for (const [text, message] of [
 	[Buffer.alloc(21 * 1024 * 1024), "This file is too large"],
 ]) {
 	test(`a picked file says "${message}"`, async ({ app }) => {
-		await app.start({ isPro: true });
+		await app.startApp({ isPro: true });
 
 		await app.importBackup(text);
 

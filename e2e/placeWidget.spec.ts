@@ -10,22 +10,22 @@ const cards = createTestCards(2);
 const oneWidget = { cards, bindings: [createTestBinding()] };
 
 test("a free user's second widget shows Upgrade and is removed on close", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 
 	await app.placeWidget("2x2");
 	await expect(app.getText("Your free widget is already in use.")).toBeVisible();
-	await app.tap("Close");
+	await app.tapButtons("Close");
 
 	await expect(app.getButton("Widget 1")).toBeVisible();
 	await expect(app.getButton("Widget 2")).toBeHidden();
 });
 
 test("a widget shows its card's new name and colour", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 	await app.openEditor("Card 1");
 
 	await app.fillFields({ "Card name": "Renamed", Code: "#6E1230" });
-	await app.tap("Save");
+	await app.tapButtons("Save");
 	await app.pressHome();
 
 	await expect(app.getButton("Widget 1")).toHaveText("Renamed");
@@ -33,92 +33,95 @@ test("a widget shows its card's new name and colour", async ({ app }) => {
 });
 
 test("a widget tap shows the code while offline", async ({ app, context }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 	await app.pressHome();
 	await context.setOffline(true);
 
-	await app.tap("Widget 1");
+	await app.tapButtons("Widget 1");
 
 	await app.expectCode(app.getViewerCode("Card 1"), "https://example.com/1");
 });
 
 test("buying Pro continues the second widget's placement", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 	await app.placeWidget("3x3");
 
-	await app.tap("Buy for $2.99");
+	await app.tapButtons("Buy for $2.99");
 	await app.getRadio("Card 2").click();
-	await app.tap("Add widget");
+	await app.tapButtons("Add widget");
 
 	await app.expectCode(app.getButton("Widget 2"), "https://example.com/2");
 });
 
 test("a card can be created inside the configuration Activity", async ({ app }) => {
-	await app.start();
+	await app.startApp();
 	await app.placeWidget("2x2");
 
-	await app.tap("Create card first", "Text");
+	await app.tapButtons("Create card first", "Text");
 	await app.fillFields({ "Card name": "Note", Text: "Hello" });
-	await app.tap("Save");
+	await app.tapButtons("Save");
 	await expect(app.getRadio("Note")).toBeChecked();
-	await app.tap("Add widget");
+	await app.tapButtons("Add widget");
 
 	await app.expectCode(app.getButton("Widget 1"), "Hello");
 });
 
 test("Back in configuration leaves the main stack alone", async ({ app }) => {
-	await app.start({ cards });
-	await app.tap("Settings");
+	await app.startApp({ cards });
+	await app.tapButtons("Settings");
 	await app.placeWidget("2x2");
 	await app.getButton("Add widget").waitFor();
 
 	await app.pressBack();
-	await app.tap("Open Codetile");
+	await app.tapButtons("Open Codetile");
 
 	await expect(app.getText("Free plan")).toBeVisible();
 });
 
 test("cancelled and removed widgets do not count towards the limit", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 	await app.pressHome();
 
-	await app.tap("Remove widget 1", "Place 1x1 widget", "Close", "Place 2x2 widget");
+	await app.tapButtons("Remove widget 1", "Place 1x1 widget", "Close", "Place 2x2 widget");
 
 	await expect(app.getButton("Add widget")).toBeVisible();
 });
 
 test("reconfiguration preselects the current values", async ({ app, page }) => {
-	await app.start({
+	await app.startApp({
 		cards,
 		bindings: [createTestBinding({ cardId: "card-2", transparent: true })],
 	});
 	await app.pressHome();
 
-	await app.tap("Reconfigure widget 1");
+	await app.tapButtons("Reconfigure widget 1");
 
 	await expect(app.getRadio("Card 2")).toBeChecked();
 	await expect(page.getByRole("switch", { name: "Transparent background" })).toBeChecked();
 });
 
 test("a deleted card's widget asks for another card", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 	await app.openEditor("Card 1");
-	await app.tap("Delete card", "Delete");
+	await app.tapButtons("Delete card", "Delete");
 	await app.pressHome();
 	await expect(app.getButton("Widget 1")).toHaveText("Card deleted – tap to choose");
 
-	await app.tap("Widget 1", "Update widget");
+	await app.tapButtons("Widget 1", "Update widget");
 
 	await expect(app.getButton("Widget 1")).toHaveText("Card 2");
 });
 
 test("a locked widget opens Upgrade, and stays in place when that is closed", async ({ app }) => {
-	await app.start({ cards, bindings: [createTestBinding(), createTestBinding({ widgetId: 2 })] });
+	await app.startApp({
+		cards,
+		bindings: [createTestBinding(), createTestBinding({ widgetId: 2 })],
+	});
 	await app.pressHome();
 
-	await app.tap("Widget 2");
+	await app.tapButtons("Widget 2");
 	await expect(app.getText("Codetile Pro")).toBeVisible();
-	await app.tap("Close");
+	await app.tapButtons("Close");
 
 	await expect(app.getButton("Widget 2")).toHaveText("Upgrade to use this widget");
 });
@@ -127,25 +130,25 @@ test("a tap after process death shows the card without the list, and Back return
 	app,
 	page,
 }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 	await app.restartWith("End process");
 
-	await app.tap("Widget 1");
+	await app.tapButtons("Widget 1");
 	await expect(app.getViewerCode("Card 1")).toBeVisible();
 	await expect(page.getByText("Cards", { exact: true })).toHaveCount(0);
 
 	await app.pressBack();
-	await app.tap("Open Codetile");
+	await app.tapButtons("Open Codetile");
 	await expect(app.getText("Cards")).toBeVisible();
 });
 
 test("a tap keeps an open editor's draft", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 	await app.openNewCard("Text");
 	await app.fillFields({ Text: "Half typed" });
 	await app.pressHome();
 
-	await app.tap("Widget 1", "Close", "Open Codetile");
+	await app.tapButtons("Widget 1", "Close", "Open Codetile");
 
 	await expect(app.getField("Text")).toHaveValue("Half typed");
 });
@@ -154,11 +157,11 @@ test("Add to home screen pins the smallest size that scans and marks the tile", 
 	app,
 	page,
 }) => {
-	await app.start({ cards: [createTestCard(SAMPLE_CONTENTS.ean13, { name: "Gym" })] });
+	await app.startApp({ cards: [createTestCard(SAMPLE_CONTENTS.ean13, { name: "Gym" })] });
 
-	await app.tap("Gym", "Add to home screen");
+	await app.tapButtons("Gym", "Add to home screen");
 	await expect(app.getRadio("3×3")).toBeChecked();
-	await app.tap("Add widget", "Close");
+	await app.tapButtons("Add widget", "Close");
 	await expect(page.getByTestId("widget-marker")).toBeVisible();
 	await expect(app.getButton("Put a card on your home screen")).toBeHidden();
 
@@ -167,25 +170,25 @@ test("Add to home screen pins the smallest size that scans and marks the tile", 
 });
 
 test("Add to home screen opens Upgrade at the limit", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 
-	await app.tap("Card 2", "Add to home screen");
+	await app.tapButtons("Card 2", "Add to home screen");
 
 	await expect(app.getText("Your free widget is already in use.")).toBeVisible();
 });
 
 test("a launcher that cannot pin gets manual steps", async ({ app }) => {
-	await app.start({ cards, dev: { isPinSupported: false } });
+	await app.startApp({ cards, dev: { isPinSupported: false } });
 
-	await app.tap("Put a card on your home screen");
+	await app.tapButtons("Put a card on your home screen");
 
 	await expect(app.getText("Tap Widgets and find Codetile")).toBeVisible();
 });
 
 test("Reset widgets frees the limit and unbinds each widget", async ({ app }) => {
-	await app.start(oneWidget);
+	await app.startApp(oneWidget);
 
-	await app.tap("Settings", "Reset widgets", "Reset");
+	await app.tapButtons("Settings", "Reset widgets", "Reset");
 	await expect(app.getText("2 of 3 cards · 0 of 1 widget")).toBeVisible();
 
 	await app.pressHome();

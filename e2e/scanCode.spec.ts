@@ -1,16 +1,16 @@
 import { expect, test } from "./support/test";
 
 async function startScan(app, scannerMode, source) {
-	await app.start({ dev: { scannerMode } });
-	await app.tap("Create", source);
+	await app.startApp({ dev: { scannerMode } });
+	await app.tapButtons("Create", source);
 }
 
 test("a scanned WiFi code opens the editor with its values and a name", async ({ app }) => {
 	await startScan(app, "wifi", "Scan it");
 
-	await app.tap("Fake camera");
+	await app.tapButtons("Fake camera");
 	await expect(app.getField("Password")).toHaveValue("flat-white-9");
-	await app.tap("Save");
+	await app.tapButtons("Save");
 
 	await app.expectCode(
 		app.getButton("Corner Cafe"),
@@ -28,7 +28,7 @@ test("SAE WiFi becomes a text card whose password the viewer hides", async ({ ap
 	await startScan(app, "saeWifi", "From a photo");
 
 	await app.fillFields({ "Card name": "Loft" });
-	await app.tap("Save", "Loft");
+	await app.tapButtons("Save", "Loft");
 
 	await app.expectCode(app.getViewerCode("Loft"), "WIFI:T:SAE;S:Loft;P:top-floor-7;;");
 	expect(await page.content()).not.toContain("top-floor-7");
@@ -37,7 +37,7 @@ test("SAE WiFi becomes a text card whose password the viewer hides", async ({ ap
 test("the torch turns on", async ({ app }) => {
 	await startScan(app, "wifi", "Scan it");
 
-	await app.tap("Turn torch on");
+	await app.tapButtons("Turn torch on");
 
 	await expect(app.getButton("Fake camera, lit")).toBeVisible();
 });
@@ -46,7 +46,7 @@ test("a refused permission offers a photo", async ({ app }) => {
 	await startScan(app, "denied", "Scan it");
 	await expect(app.getText("Camera access is off")).toBeVisible();
 
-	await app.tap("From a photo");
+	await app.tapButtons("From a photo");
 
 	await expect(app.getField("Network name")).toHaveValue("Corner Cafe");
 });
@@ -54,9 +54,9 @@ test("a refused permission offers a photo", async ({ app }) => {
 test("a permission granted in system settings opens the viewfinder on return", async ({ app }) => {
 	await startScan(app, "denied", "Scan it");
 
-	await app.tap("Open settings");
+	await app.tapButtons("Open settings");
 	await app.setDevOption("Scanner: wifi");
-	await app.tap("Open Codetile");
+	await app.tapButtons("Open Codetile");
 
 	await expect(app.getButton("Fake camera")).toBeVisible();
 });
@@ -64,7 +64,7 @@ test("a permission granted in system settings opens the viewfinder on return", a
 test("one of several codes can be chosen", async ({ app }) => {
 	await startScan(app, "several", "From a photo");
 
-	await app.tap("example.com");
+	await app.tapButtons("example.com");
 
 	await expect(app.getField("Web address")).toHaveValue("https://example.com/menu");
 });
@@ -78,7 +78,7 @@ test("a cancelled photo picker returns to the type picker", async ({ app }) => {
 test("a camera that fails says that the scanner is unavailable", async ({ app }) => {
 	await startScan(app, "unavailable", "Scan it");
 
-	await app.tap("Fake camera");
+	await app.tapButtons("Fake camera");
 
 	await expect(app.getText("Scanner unavailable")).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { openScreenState, SCREEN_STATES } from "./support/screenStates";
+import { openScreenState, PROVOKED_ERROR, SCREEN_STATES } from "./support/screenStates";
 import { test } from "./support/test";
 
 const VIEWPORTS = [
@@ -7,6 +7,8 @@ const VIEWPORTS = [
 	{ width: 844, height: 390, isForEveryState: false },
 	{ width: 820, height: 1180, isForEveryState: false },
 ];
+
+test.use({ expectedConsoleError: PROVOKED_ERROR });
 
 for (const [name, state] of Object.entries(SCREEN_STATES)) {
 	for (const { width, height, isForEveryState } of VIEWPORTS) {

@@ -12,13 +12,13 @@ const wifiCard = createTestCard(SAMPLE_CONTENTS.wifi, {
 const barcodeCard = createTestCard(SAMPLE_CONTENTS.ean13, { name: "Gym" });
 
 async function openViewer(app, card, data = {}) {
-	await app.start({ cards: [card], ...data });
-	await app.tap(card.name);
+	await app.startApp({ cards: [card], ...data });
+	await app.tapButtons(card.name);
 	return app.getViewerCode(card.name);
 }
 
 async function shareImage(app) {
-	await app.tap("Share");
+	await app.tapButtons("Share");
 	const source = await app.page
 		.getByRole("dialog", { name: "Share sheet" })
 		.locator("img")
@@ -37,10 +37,10 @@ function readPixel({ data, width }, x, y) {
 test("the viewer raises brightness and keeps the screen awake until it is left", async ({
 	app,
 }) => {
-	await app.start({ cards: [wifiCard] });
+	await app.startApp({ cards: [wifiCard] });
 	await app.expectBrightness("Brightness 30%, may sleep");
 
-	await app.tap("Cafe WiFi");
+	await app.tapButtons("Cafe WiFi");
 	await app.expectBrightness("Brightness 100%, kept awake");
 
 	await app.pressBack();
@@ -74,7 +74,7 @@ test("a shared barcode is 1024 px wide and decodes", async ({ app }) => {
 test("a cancelled share shows no message", async ({ app, page }) => {
 	await openViewer(app, wifiCard);
 
-	await app.tap("Share", "Close share sheet");
+	await app.tapButtons("Share", "Close share sheet");
 
 	await expect(page.getByTestId("image-capture")).toHaveCount(0);
 	await expect(page.getByRole("alert")).toHaveCount(0);
@@ -83,7 +83,7 @@ test("a cancelled share shows no message", async ({ app, page }) => {
 test("a failed share says so", async ({ app }) => {
 	await openViewer(app, wifiCard, { dev: { isSharingFailing: true } });
 
-	await app.tap("Share");
+	await app.tapButtons("Share");
 
 	await expect(app.getText("Couldn't create image")).toBeVisible();
 });
@@ -128,7 +128,7 @@ test("a QR code takes the full height in landscape", async ({ app, page }) => {
 test("a barcode rotates onto the long edge", async ({ app }) => {
 	const code = await openViewer(app, barcodeCard);
 
-	await app.tap("Rotate");
+	await app.tapButtons("Rotate");
 
 	expect((await code.boundingBox()).height).toBeCloseTo(844);
 	await app.expectCode(code, "4006381333931");
@@ -148,7 +148,7 @@ test("long text leaves the code full size and can be copied", async ({ app, page
 	const text = "Long text. ".repeat(90);
 	const code = await openViewer(app, createTestCard({ type: "text", payload: { text } }));
 
-	await app.tap("Copy");
+	await app.tapButtons("Copy");
 
 	expect((await code.boundingBox()).width).toBe(390);
 	await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(text);

@@ -27,7 +27,7 @@ export class AppDriver {
 		}, entries);
 	}
 
-	async start(data: InitialData = {}) {
+	async startApp(data: InitialData = {}) {
 		await this.seedStorage(data);
 		await this.page.goto("/");
 		await this.getButton("Development panel").waitFor();
@@ -64,7 +64,7 @@ export class AppDriver {
 		return this.getButton(`Code for ${cardName}`);
 	}
 
-	async tap(...buttonNames: string[]) {
+	async tapButtons(...buttonNames: string[]) {
 		for (const name of buttonNames) await this.getButton(name).click();
 	}
 
@@ -75,7 +75,7 @@ export class AppDriver {
 
 	async openNewCard(typeLabel: string) {
 		await this.getButton("Create").or(this.getButton("New card")).click();
-		await this.tap(typeLabel);
+		await this.tapButtons(typeLabel);
 	}
 
 	async openEditor(cardName: string) {
@@ -87,36 +87,36 @@ export class AppDriver {
 	}
 
 	async pressHome() {
-		await this.tap("Development panel", "Press Home");
+		await this.tapButtons("Development panel", "Press Home");
 	}
 
 	/** Takes a button label such as "Billing: slow". */
 	async setDevOption(label: string) {
-		await this.tap("Development panel", label, "Development panel");
+		await this.tapButtons("Development panel", label, "Development panel");
 	}
 
 	/** Runs a development panel action that ends the app's process. */
 	async restartWith(action: "End process" | "Reinstall") {
 		const reload = this.page.waitForEvent("load");
-		await this.tap("Development panel", action);
+		await this.tapButtons("Development panel", action);
 		await reload;
 	}
 
 	async placeWidget(size: WidgetSize) {
 		await this.pressHome();
-		await this.tap(`Place ${size} widget`);
+		await this.tapButtons(`Place ${size} widget`);
 	}
 
 	async expectBrightness(text: string) {
-		await this.tap("Development panel");
+		await this.tapButtons("Development panel");
 		await expect(this.getText(text)).toBeVisible();
-		await this.tap("Development panel");
+		await this.tapButtons("Development panel");
 	}
 
 	/** Opens the import screen from the list and gives the file picker `text`. */
 	async importBackup(text: string | Buffer) {
 		const fileChooser = this.page.waitForEvent("filechooser");
-		await this.tap("Settings", "Import a backup");
+		await this.tapButtons("Settings", "Import a backup");
 		await (await fileChooser).setFiles({
 			name: "backup.json",
 			mimeType: "application/json",

@@ -47,9 +47,9 @@ const unusualCards = createCards([
 	["Same colours", SAMPLE_CONTENTS.url, { fgColor: "#777777", bgColor: "#777777" }],
 ]);
 
-const free = { cards: cards.slice(0, 2) };
-const full = { cards: cards.slice(0, 3) };
-const unusual = { cards: unusualCards, isPro: true };
+const freeData = { cards: cards.slice(0, 2) };
+const fullData = { cards: cards.slice(0, 3) };
+const unusualData = { cards: unusualCards, isPro: true };
 const wifiBinding = createTestBinding({ cardId: "Cafe WiFi" });
 const homeBindings = [
 	createTestBinding({ widgetId: 1, cardId: "Cafe WiFi", size: "3x3" }),
@@ -66,7 +66,7 @@ const backupWithInvalidCard = backupText.replace("4006381333931", "4006381333932
 const tapButtons =
 	(...names: string[]) =>
 	(app: AppDriver) =>
-		app.tap(...names);
+		app.tapButtons(...names);
 
 const fillNewCard =
 	(typeLabel: string, values: Record<string, string>, option?: string) =>
@@ -79,7 +79,7 @@ const fillNewCard =
 const editCard =
 	(name: string, ...buttonNames: string[]) =>
 	async (app: AppDriver) => {
-		await app.tap(name, "Edit", ...buttonNames);
+		await app.tapButtons(name, "Edit", ...buttonNames);
 	};
 
 function createPhotoState(scannerMode: ScannerMode, text: string): ScreenState {
@@ -89,13 +89,13 @@ function createPhotoState(scannerMode: ScannerMode, text: string): ScreenState {
 /** Every screen and state, for the screenshots and the accessibility scan. */
 export const SCREEN_STATES: Record<string, ScreenState> = {
 	"list-empty": { text: "No cards yet", isMain: true },
-	"list-free": { data: free, text: "Ad", isMain: true },
+	"list-free": { data: freeData, text: "Ad", isMain: true },
 	"list-pro": {
 		data: { cards, isPro: true, bindings: [wifiBinding] },
 		text: "Cards",
 		isMain: true,
 	},
-	"list-unusual": { data: unusual, text: "Cards" },
+	"list-unusual": { data: unusualData, text: "Cards" },
 	"list-no-results": {
 		data: { cards, isPro: true },
 		open: (app) => app.fillFields({ "Search cards": "zebra" }),
@@ -120,7 +120,12 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 	},
 	"type-picker": { open: tapButtons("Create"), text: "New card", isMain: true },
 	"editor-empty": { open: fillNewCard("Contact", {}), text: "New contact" },
-	"editor-wifi": { data: free, open: editCard("Cafe WiFi"), text: "Scans as widget", isMain: true },
+	"editor-wifi": {
+		data: freeData,
+		open: editCard("Cafe WiFi"),
+		text: "Scans as widget",
+		isMain: true,
+	},
 	"editor-error": {
 		open: fillNewCard("Barcode", { "Card name": "Gym pass", Number: "4006381333932" }, "EAN-13"),
 		text: "Check digit should be 1",
@@ -145,19 +150,23 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 		}),
 		text: "May not scan",
 	},
-	"editor-long-text": { data: unusual, open: editCard(LONG_NAME), text: "1000/1000" },
+	"editor-long-text": { data: unusualData, open: editCard(LONG_NAME), text: "1000/1000" },
+	"editor-too-long": {
+		open: fillNewCard("Text", { "Card name": "Tea", Text: "茶".repeat(778) }),
+		text: "Too long to encode",
+	},
 	"editor-save-failed": {
-		data: { ...free, dev: { isDiskFull: true } },
+		data: { ...freeData, dev: { isDiskFull: true } },
 		open: editCard("Gym pass", "Save"),
 		text: "Couldn’t save this card",
 	},
 	"editor-palette": {
-		data: free,
+		data: freeData,
 		open: editCard("Gym pass", "Pick a code colour"),
 		text: "Pick a code colour",
 	},
 	"editor-delete": {
-		data: { ...free, bindings: [wifiBinding] },
+		data: { ...freeData, bindings: [wifiBinding] },
 		open: editCard("Cafe WiFi", "Delete card"),
 		text: "Delete “Cafe WiFi”?",
 		isMain: true,
@@ -165,45 +174,68 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 	"editor-discard": {
 		async open(app) {
 			await fillNewCard("Phone", { "Phone number": "020 7946 0123" })(app);
-			await app.tap("Back");
+			await app.tapButtons("Back");
 		},
 		text: "Discard changes?",
 	},
-	"viewer-wifi": { data: free, open: tapButtons("Cafe WiFi"), text: "Show password", isMain: true },
+	"viewer-wifi": {
+		data: freeData,
+		open: tapButtons("Cafe WiFi"),
+		text: "Show password",
+		isMain: true,
+	},
 	"viewer-barcode": {
-		data: free,
+		data: freeData,
 		open: tapButtons("Gym pass"),
 		text: "4 006381 333931",
 		isMain: true,
 	},
-	"viewer-rotated": { data: unusual, open: tapButtons("🍵 Tea club 👩‍👩‍👧"), text: /^TEA-CLUB/ },
-	"viewer-long-text": { data: unusual, open: tapButtons(LONG_NAME), text: "Copy" },
-	"viewer-right-to-left": { data: unusual, open: tapButtons("بطاقة المكتبة"), text: "Copy" },
-	"viewer-equal-colours": { data: unusual, open: tapButtons("Same colours"), text: "Copy" },
+	"viewer-rotated": {
+		data: unusualData,
+		open: tapButtons("🍵 Tea club 👩‍👩‍👧"),
+		text: /^TEA-CLUB/,
+	},
+	"viewer-long-text": { data: unusualData, open: tapButtons(LONG_NAME), text: "Copy" },
+	"viewer-right-to-left": { data: unusualData, open: tapButtons("بطاقة المكتبة"), text: "Copy" },
+	"viewer-equal-colours": { data: unusualData, open: tapButtons("Same colours"), text: "Copy" },
 	"viewer-share-failed": {
-		data: { ...free, dev: { isSharingFailing: true } },
+		data: { ...freeData, dev: { isSharingFailing: true } },
 		open: tapButtons("Gym pass", "Share"),
 		text: "Couldn't create image",
 	},
+	"viewer-reduced": {
+		data: freeData,
+		open: tapButtons("Cafe WiFi", "Code for Cafe WiFi", "Show password"),
+		text: "Hide password",
+	},
+	"viewer-missing": {
+		data: { ...freeData, isPro: true, bindings: [wifiBinding] },
+		async open(app) {
+			await app.tapButtons("Cafe WiFi", "Add to home screen");
+			await app.pressHome();
+			await app.tapButtons("Widget 1", "Edit", "Delete card", "Delete", "Back");
+		},
+		text: "This card no longer exists",
+	},
 	"pin-widget": {
-		data: free,
+		data: freeData,
 		open: tapButtons("Cafe WiFi", "Add to home screen"),
 		text: "Add widget",
 		isMain: true,
 	},
 	"pin-manual": {
-		data: { ...free, dev: { isPinSupported: false } },
+		data: { ...freeData, dev: { isPinSupported: false } },
 		open: tapButtons("Put a card on your home screen"),
 		text: "Choose the card to show",
 	},
 	configuration: {
-		data: full,
+		data: fullData,
 		open: (app) => app.placeWidget("2x2"),
 		text: "Choose a card",
 		isMain: true,
 	},
 	"configuration-dense": {
-		data: unusual,
+		data: unusualData,
 		open: (app) => app.placeWidget("1x1"),
 		text: "Too dense to scan at this size",
 	},
@@ -218,7 +250,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 		open: (app) => app.pressHome(),
 		text: "Upgrade to use this widget",
 	},
-	upgrade: { data: full, open: tapButtons("New card"), text: "Buy for $2.99", isMain: true },
+	upgrade: { data: fullData, open: tapButtons("New card"), text: "Buy for $2.99", isMain: true },
 	"upgrade-buying": {
 		data: { dev: { billingMode: "slow" } },
 		open: tapButtons("Upgrade", "Buy for $2.99"),
@@ -233,12 +265,17 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 		open: tapButtons("Upgrade", "Restore"),
 		text: "No purchase to restore",
 	},
+	"upgrade-already-pro": {
+		data: { isPro: true },
+		open: tapButtons("Settings", "Codetile Pro"),
+		text: "You already have Pro.",
+	},
 	"upgrade-purchased": {
 		open: tapButtons("Upgrade", "Buy for $2.99"),
 		text: "Pro is unlocked. Thank you!",
 	},
 	settings: {
-		data: { ...free, bindings: [wifiBinding] },
+		data: { ...freeData, bindings: [wifiBinding] },
 		open: tapButtons("Settings"),
 		text: "Free plan",
 		isMain: true,
@@ -249,7 +286,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 		text: "Reset all widgets?",
 	},
 	"settings-backup": {
-		data: free,
+		data: freeData,
 		open: tapButtons("Settings", "Back up to a file"),
 		text: "Back up 2 cards?",
 	},
@@ -270,6 +307,19 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 	"scan-no-code": createPhotoState("noCode", "No code found"),
 	"scan-unsupported": createPhotoState("unsupported", "Aztec isn’t supported"),
 	"scan-unavailable": createPhotoState("unavailable", "Scanner unavailable"),
+	"scan-too-long": createPhotoState("tooLong", "This code is too long"),
+	"scan-binary": createPhotoState("binary", "This code isn’t text"),
+	"scan-gs1": createPhotoState("gs1", "GS1 codes aren’t supported"),
+	crash: {
+		data: { dev: { scannerMode: "throwing" } },
+		open: tapButtons("Create", "Scan it"),
+		text: "Something went wrong",
+	},
+	"import-nothing-new": {
+		data: { cards, isPro: true },
+		open: (app) => app.importBackup(backupText),
+		text: "Nothing new to add",
+	},
 	"import-review": {
 		data: { isPro: true, cards: cards.slice(0, 1) },
 		open: (app) => app.importBackup(backupWithInvalidCard),
@@ -282,11 +332,14 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 	},
 };
 
+/** What the "crash" state logs. */
+export const PROVOKED_ERROR = /scannerMode is throwing/;
+
 /** Long enough for a sheet or a toast to finish its animation. */
 const ANIMATION_MS = 500;
 
 export async function openScreenState(app: AppDriver, state: ScreenState): Promise<void> {
-	await app.start(state.data);
+	await app.startApp(state.data);
 	await state.open?.(app);
 	await app.getText(state.text).first().waitFor();
 	await app.page.waitForTimeout(ANIMATION_MS);

@@ -10,11 +10,11 @@ import type { Card } from "@/domain/cards/card";
 import type { WidgetDimensions } from "@/domain/widgets/widgetSize";
 import { useCards } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
-import { WidgetStage } from "./WidgetStage";
+import { WallpaperPreview } from "./WallpaperPreview";
 
 /** Under a longer list, the toggle would not be found. */
 const MAX_CARD_COUNT_ABOVE_TOGGLE = 4;
-const SPLIT_STAGE_WIDTH = 242;
+const SPLIT_PREVIEW_WIDTH = 242;
 
 type WidgetFormProps = {
 	card: Card;
@@ -43,7 +43,7 @@ export function WidgetForm(props: WidgetFormProps) {
 	// In landscape, a preview above the list would leave no card in view.
 	const isSplit = useIsShortWindow() && width > SIZES.maxContentWidth;
 	const columnWidth = Math.min(width, SIZES.maxContentWidth) - 2 * SIZES.screenMargin;
-	const stageWidth = isSplit ? SPLIT_STAGE_WIDTH : columnWidth;
+	const containerWidth = isSplit ? SPLIT_PREVIEW_WIDTH : columnWidth;
 	const isToggleFirst = cards.length > MAX_CARD_COUNT_ABOVE_TOGGLE;
 	const hasHeader = !isSplit || isToggleFirst || sizeControl !== undefined;
 
@@ -59,12 +59,12 @@ export function WidgetForm(props: WidgetFormProps) {
 		</Panel>
 	);
 
-	const stage = (
-		<WidgetStage
+	const preview = (
+		<WallpaperPreview
 			card={card}
 			dimensions={dimensions}
 			isTransparent={isTransparent}
-			width={stageWidth}
+			width={containerWidth}
 		/>
 	);
 
@@ -84,7 +84,7 @@ export function WidgetForm(props: WidgetFormProps) {
 			ListHeaderComponent={
 				hasHeader ? (
 					<View style={styles.header}>
-						{!isSplit && stage}
+						{!isSplit && preview}
 						{sizeControl}
 						{isToggleFirst && toggle}
 					</View>
@@ -99,8 +99,12 @@ export function WidgetForm(props: WidgetFormProps) {
 	if (!isSplit) return list;
 	return (
 		<View style={[screenStyles.column, styles.split]}>
-			<ScrollView tabIndex={0} style={styles.stagePane} contentContainerStyle={styles.stageContent}>
-				{stage}
+			<ScrollView
+				tabIndex={0}
+				style={styles.previewPane}
+				contentContainerStyle={styles.previewContent}
+			>
+				{preview}
 			</ScrollView>
 			<View style={styles.listPane}>{list}</View>
 		</View>
@@ -110,8 +114,8 @@ export function WidgetForm(props: WidgetFormProps) {
 const styles = StyleSheet.create({
 	split: { flex: 1, flexDirection: "row", paddingRight: 0 },
 	listPane: { flex: 1 },
-	stagePane: { flexGrow: 0, width: SPLIT_STAGE_WIDTH },
-	stageContent: { gap: SIZES.gap },
+	previewPane: { flexGrow: 0, width: SPLIT_PREVIEW_WIDTH },
+	previewContent: { gap: SIZES.gap },
 	content: { paddingBottom: SIZES.gap },
 	header: { gap: SIZES.gap, paddingBottom: SIZES.gap },
 	footer: { paddingTop: SIZES.gap },

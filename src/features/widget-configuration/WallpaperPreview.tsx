@@ -10,7 +10,7 @@ import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
 
 const MAX_PREVIEW_HEIGHT = 260;
 
-type WidgetStageProps = {
+type WallpaperPreviewProps = {
 	card: Card;
 	dimensions: WidgetDimensions;
 	isTransparent: boolean;
@@ -18,14 +18,14 @@ type WidgetStageProps = {
 };
 
 /** The widget as it will look, with a hint if it will be too small to scan. */
-export function WidgetStage({
+export function WallpaperPreview({
 	card,
 	dimensions,
 	isTransparent,
-	width: stageWidth,
-}: WidgetStageProps) {
+	width: containerWidth,
+}: WallpaperPreviewProps) {
 	const { t } = useTranslation();
-	const width = Math.min(dimensions.width, stageWidth - 2 * SIZES.screenMargin);
+	const width = Math.min(dimensions.width, containerWidth - 2 * SIZES.screenMargin);
 	const height = Math.min(dimensions.height, MAX_PREVIEW_HEIGHT);
 	const entry = {
 		state: "code",
@@ -35,7 +35,7 @@ export function WidgetStage({
 	} as const;
 	return (
 		<>
-			<View style={styles.stage}>
+			<View style={styles.container}>
 				<Wallpaper />
 				<WidgetPreview entry={entry} dimensions={{ width, height }} />
 			</View>
@@ -47,7 +47,7 @@ export function WidgetStage({
 }
 
 const styles = StyleSheet.create({
-	stage: {
+	container: {
 		minHeight: 200,
 		alignItems: "center",
 		justifyContent: "center",
