@@ -5,7 +5,8 @@ import { CardRow, SelectableCardRow } from "@/components/cards/CardRow";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { PanelItem } from "@/components/ui/Panel";
-import { ScreenFooter, screenStyles } from "@/components/ui/Screen";
+import { ScreenBody, ScreenFooter, screenStyles } from "@/components/ui/Screen";
+import { StatusMessage } from "@/components/ui/StatusMessage";
 import { SectionLabel, Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
 import type { ImportCandidate, ImportPlan, RejectedRecord } from "@/domain/backup/importPlan";
@@ -68,17 +69,32 @@ export function ImportReview({
 		);
 	}
 
+	const title =
+		candidates.length > 0
+			? t("backup.newCount", { count: candidates.length })
+			: t("backup.nothingNew");
+	const message =
+		existingCount > 0
+			? t("backup.existingCount", { count: existingCount })
+			: t("backup.keepsCards");
+
+	if (sections.length === 0) {
+		return (
+			<ScreenBody>
+				<StatusMessage icon="check" title={title} message={message}>
+					<Button label={t("common.done")} onPress={onClose} />
+				</StatusMessage>
+			</ScreenBody>
+		);
+	}
+
 	const header = (
 		<View style={styles.header}>
 			<Text role="heading" variant="heading" style={styles.text}>
-				{candidates.length > 0
-					? t("backup.newCount", { count: candidates.length })
-					: t("backup.nothingNew")}
+				{title}
 			</Text>
 			<Text tone="textSecondary" style={styles.text}>
-				{existingCount > 0
-					? t("backup.existingCount", { count: existingCount })
-					: t("backup.keepsCards")}
+				{message}
 			</Text>
 			{isOverLimit && (
 				<Banner
