@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { PortalProvider } from "@gorhom/portal";
 import {
 	createContext,
 	type ReactNode,
@@ -49,11 +49,11 @@ export function ScreenScope({ isVisible, subscribeToBack, children }: ScreenScop
 
 	return (
 		<ScreenScopeContext value={value}>
-			<BottomSheetModalProvider>
+			<PortalProvider>
 				<View aria-hidden={sheetCount > 0} collapsable={false} style={styles.content}>
 					{children}
 				</View>
-			</BottomSheetModalProvider>
+			</PortalProvider>
 		</ScreenScopeContext>
 	);
 }

@@ -1,10 +1,10 @@
-import {
+import BottomSheet, {
 	BottomSheetBackdrop,
 	type BottomSheetBackdropProps,
 	type BottomSheetBackgroundProps,
-	BottomSheetModal,
 	BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -56,60 +56,71 @@ type SheetProps = {
 	children: ReactNode;
 };
 
-/** Open for as long as it is mounted. */
+/**
+ * Open for as long as it is mounted. It avoids BottomSheetModal, which stays on screen if it is
+ * unmounted while it opens.
+ */
 export function Sheet({ title, message, illustration, closeLabel, onClose, children }: SheetProps) {
 	const { t } = useTranslation();
-	const modalRef = useRef<BottomSheetModal>(null);
-	const isMountedRef = useRef(false);
+	const sheetRef = useRef<BottomSheet>(null);
+	const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 	const topInset = useSafeAreaInsets().top + SIZES.screenMargin;
 	const paddingBottom = useBottomPadding();
 	const marginHorizontal = Math.max(0, (useWindowDimensions().width - SIZES.maxContentWidth) / 2);
 
-	useBackHandler(onClose);
+	// The sheet ignores close() until it has been laid out, so a timer ends it in any case.
+	function closeSheet() {
+		sheetRef.current?.close();
+		closeTimerRef.current ??= setTimeout(onClose, STATE_TIMING.duration);
+	}
+
+	useBackHandler(closeSheet);
 	useModalFocus();
 	useAnnouncement(title);
 	useEffect(() => {
-		isMountedRef.current = true;
 		Keyboard.dismiss();
-		modalRef.current?.present();
-		return () => {
-			isMountedRef.current = false;
-		};
+		return () => clearTimeout(closeTimerRef.current);
 	}, []);
 
 	return (
-		<BottomSheetModal
-			ref={modalRef}
-			// The closing animation of an unmounted sheet must not close the next one.
-			onDismiss={() => isMountedRef.current && onClose()}
-			topInset={topInset}
-			animationConfigs={STATE_TIMING}
-			backdropComponent={Backdrop}
-			backgroundComponent={Background}
-			handleComponent={Handle}
-			accessible={false}
-			accessibilityRole={null}
-			accessibilityLabel={null}
-			style={{ marginHorizontal }}
-		>
-			<BottomSheetScrollView>
-				<View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
-					<View style={styles.heading}>
-						{illustration}
-						<Text role="heading" variant="heading" isCentered>
-							{title}
-						</Text>
-						{message && (
-							<Text tone="textSecondary" isCentered>
-								{message}
+		<Portal>
+			<BottomSheet
+				ref={sheetRef}
+				enablePanDownToClose
+				onClose={onClose}
+				topInset={topInset}
+				animationConfigs={STATE_TIMING}
+				backdropComponent={Backdrop}
+				backgroundComponent={Background}
+				handleComponent={Handle}
+				accessible={false}
+				accessibilityRole={null}
+				accessibilityLabel={null}
+				style={{ marginHorizontal }}
+			>
+				<BottomSheetScrollView>
+					<View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+						<View style={styles.heading}>
+							{illustration}
+							<Text role="heading" variant="heading" isCentered>
+								{title}
 							</Text>
-						)}
+							{message && (
+								<Text tone="textSecondary" isCentered>
+									{message}
+								</Text>
+							)}
+						</View>
+						{children}
+						<Button
+							label={closeLabel ?? t("common.cancel")}
+							variant="secondary"
+							onPress={closeSheet}
+						/>
 					</View>
-					{children}
-					<Button label={closeLabel ?? t("common.cancel")} variant="secondary" onPress={onClose} />
-				</View>
-			</BottomSheetScrollView>
-		</BottomSheetModal>
+				</BottomSheetScrollView>
+			</BottomSheet>
+		</Portal>
 	);
 }
 

@@ -8,7 +8,7 @@ export const CREDITS = [
 	{ name: "Expo", license: "MIT" },
 	{ name: "React Navigation, React Native Screens", license: "MIT" },
 	{ name: "Reanimated, Worklets, Gesture Handler", license: "MIT" },
-	{ name: "React Native Bottom Sheet", license: "MIT" },
+	{ name: "React Native Bottom Sheet, Portal", license: "MIT" },
 	{ name: "React Native Keyboard Controller", license: "MIT" },
 	{ name: "React Native MMKV, Nitro Modules", license: "MIT" },
 	{ name: "MMKV", license: "BSD 3-Clause" },
