@@ -7,9 +7,11 @@ const untranspiledPackages = [
 	"@react-navigation",
 	"standard-navigation",
 	"lucide-react-native",
+	"@exodus/bytes",
 ];
 
 const sharedConfig = {
+	transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join("|")})`],
 	modulePathIgnorePatterns: ["<rootDir>/(android|build|dev/dist)/"],
 	moduleNameMapper: {
 		"^@/(.*)$": "<rootDir>/src/$1",
@@ -43,7 +45,6 @@ module.exports = {
 			setupFiles: ["react-native-gesture-handler/jestSetup.js"],
 			setupFilesAfterEnv: ["<rootDir>/src/test/setup.ts"],
 			transform: { "\\.mjs$": "babel-jest" },
-			transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join("|")})`],
 		},
 	],
 };
