@@ -3,26 +3,33 @@ const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 /** Zero-width and direction marks, which text copied from other apps often carries. */
 const INVISIBLE_MARKS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
+/** The subset of those that never has a meaning in a name or a password, as a joiner can. */
+const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
 export const LINE_BREAKS = /\r\n|\r|\n/g;
 
 export function countCodePoints(text: string): number {
 	return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
 
-export function encodeUtf8(text: string): Uint8Array {
-	return new TextEncoder().encode(text);
-}
-
-export function hasOuterWhitespace(text: string): boolean {
-	return text !== text.trim();
+export function isBlank(text: string): boolean {
+	return removeInvisibleMarks(text).trim() === "";
 }
 
 export function removeInvisibleMarks(text: string): string {
 	return text.replace(INVISIBLE_MARKS, "");
 }
 
+export function removeDirectionMarks(text: string): string {
+	return text.replace(DIRECTION_MARKS, "");
+}
+
+export function removeDiacritics(text: string): string {
+	return text.normalize("NFKD").replace(/[\u0300-\u036F]/g, "");
+}
+
 /** True for a lone surrogate, or for U+FFFD, which a decoder substitutes for invalid bytes. */
-export function hasBrokenCharacter(text: string): boolean {
+export function hasInvalidCodePoint(text: string): boolean {
 	return /[\uD800-\uDFFF\uFFFD]/.test(text.replace(SURROGATE_PAIR, ""));
 }
 
@@ -60,4 +67,34 @@ export function removeDigitGrouping(text: string): string {
 
 export function getFirstLine(text: string): string {
 	return text.trim().split(LINE_BREAKS, 1)[0] ?? "";
+}
+
+/** Joins the lines of `text` with spaces, and trims it. */
+export function joinLines(text: string): string {
+	return text.trim().replace(/[\t\r\n]+/g, " ");
+}
+
+/** "12345678" becomes "1234 5678". */
+export function groupByFour(text: string): string {
+	return text.replace(/.{4}(?=.)/g, "$& ");
+}
+
+/** Returns text that is not valid percent-encoding unchanged. */
+export function decodePercentEncoding(text: string): string {
+	try {
+		return decodeURIComponent(text);
+	} catch {
+		return text;
+	}
+}
+
+/** The decoded query parameters of `uri`, by lower-case name. */
+export function parseQuery(uri: string): Map<string, string> {
+	const query = /\?([^#]*)/.exec(uri)?.[1] ?? "";
+	return new Map(
+		query.split("&").map((parameter) => {
+			const [name = "", ...valueParts] = parameter.split("=");
+			return [name.toLowerCase(), decodePercentEncoding(valueParts.join("="))];
+		}),
+	);
 }

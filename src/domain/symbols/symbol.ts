@@ -1,31 +1,10 @@
-import { z } from "zod";
-
-/** In the order that the editor lists them. */
-export const BARCODE_FORMATS = [
-	"CODE128",
-	"EAN13",
-	"EAN8",
-	"UPCA",
-	"CODE39",
-	"ITF",
-	"CODABAR",
-] as const;
-
-export type BarcodeFormat = (typeof BARCODE_FORMATS)[number];
-export type SymbolFormat = "QR" | BarcodeFormat;
-
-export const symbolSchema = z.object({
-	/** 1 for a barcode; equal to `columnCount` for a QR code. */
-	rowCount: z.int().positive(),
-	columnCount: z.int().positive(),
-	/** In modules. A QR code has the same quiet zone above and below. */
-	quietZoneLeft: z.int().positive(),
-	quietZoneRight: z.int().positive(),
-	/** The module matrix, in the format that `encodeRuns` documents. */
-	runs: z.string(),
-});
+import type { z } from "zod";
+import { FORMATS, type SymbolFormat, type SymbolKind } from "./formats";
+import type { symbolSchema } from "./symbolSchema";
 
 export type CodeSymbol = z.infer<typeof symbolSchema>;
+
+const ROW_HEIGHTS: Record<SymbolKind, number> = { linear: 0, stacked: 3, matrix: 1 };
 
 export const ROW_SEPARATOR = "/";
 export const RUN_LENGTH_OFFSET = "0".charCodeAt(0);
@@ -44,11 +23,30 @@ export function encodeRuns(rows: string[]): string {
 		.join(ROW_SEPARATOR);
 }
 
-export function isBarcode(symbol: CodeSymbol): boolean {
-	return symbol.rowCount === 1;
+/** Adds the geometry of `format` to a module matrix. */
+export function addGeometry(
+	format: SymbolFormat,
+	{ rowCount, columnCount, runs }: Pick<CodeSymbol, "rowCount" | "columnCount" | "runs">,
+): CodeSymbol {
+	const { kind, quietZone } = FORMATS[format];
+	return {
+		format,
+		kind,
+		rowCount,
+		columnCount,
+		rowHeight: ROW_HEIGHTS[kind],
+		quietZoneX: quietZone,
+		quietZoneY: kind === "linear" ? 0 : quietZone,
+		runs,
+	};
 }
 
-/** The symbol's width in modules, quiet zone included. */
-export function getTotalColumnCount(symbol: CodeSymbol): number {
-	return symbol.quietZoneLeft + symbol.columnCount + symbol.quietZoneRight;
+/** The symbol's width in modules, quiet zones included. */
+export function getModuleWidth(symbol: CodeSymbol): number {
+	return symbol.columnCount + 2 * symbol.quietZoneX;
+}
+
+/** The symbol's height in modules, quiet zones included. It is 0 for a linear symbol. */
+export function getModuleHeight(symbol: CodeSymbol): number {
+	return symbol.rowCount * symbol.rowHeight + 2 * symbol.quietZoneY;
 }

@@ -1,27 +1,32 @@
-import { type CodeSymbol, getTotalColumnCount, isBarcode } from "./symbol";
+import { FORMATS, type SymbolKind } from "./formats";
+import { type CodeSymbol, getModuleWidth } from "./symbol";
 
 /** Physical pixels. `offset` is the distance from the edge to the first column of modules. */
 export type SymbolLayout = { moduleSize: number; offset: number };
 
-const MIN_ANTI_ALIASED_MODULE_SIZE = 2;
+/** In physical pixels. Between 2 and 2.5, up to 5% of anti-aliased barcodes fail to decode. */
+const MIN_FRACTIONAL_MODULE_SIZES: Record<SymbolKind, number> = {
+	matrix: 2,
+	linear: 2.5,
+	stacked: 2.5,
+};
 
-/** The smallest module, in dp, that a phone camera reads from another phone's screen. */
-const MIN_QR_MODULE_SIZE = 1.75;
-export const MIN_BARCODE_MODULE_SIZE = 1.3;
+/** Centres `symbol` in `width` physical pixels, with every module edge on a pixel edge. */
+export function layOutWholePixels(symbol: CodeSymbol, width: number): SymbolLayout | null {
+	const moduleSize = Math.floor(width / getModuleWidth(symbol));
+	if (moduleSize < 1) return null;
+	return { moduleSize, offset: Math.floor((width - symbol.columnCount * moduleSize) / 2) };
+}
 
 /**
  * The drawing rule: fits `symbol` and its quiet zone into `width` physical pixels. Returns null
- * below 1 px per module. SymbolLayout.kt has the same rule; symbolLayout.vectors.csv tests both.
+ * below 1 px per module. SymbolLayout.kt has the same rule.
  */
 export function layOutSymbol(symbol: CodeSymbol, width: number): SymbolLayout | null {
-	const totalColumnCount = getTotalColumnCount(symbol);
-	const moduleSize = width / totalColumnCount;
-	if (moduleSize < 1) return null;
-	if (moduleSize >= MIN_ANTI_ALIASED_MODULE_SIZE) {
-		return { moduleSize, offset: symbol.quietZoneLeft * moduleSize };
-	}
-	const margin = Math.floor((width - totalColumnCount) / 2);
-	return { moduleSize: 1, offset: margin + symbol.quietZoneLeft };
+	const moduleSize = width / getModuleWidth(symbol);
+	return moduleSize >= MIN_FRACTIONAL_MODULE_SIZES[symbol.kind]
+		? { moduleSize, offset: symbol.quietZoneX * moduleSize }
+		: layOutWholePixels(symbol, width);
 }
 
 /** The margin that keeps a square clear of its container's rounded corners. */
@@ -31,6 +36,5 @@ export function getCornerInset(cornerRadius: number): number {
 
 /** The narrowest width, in dp, at which a camera reads `symbol`. */
 export function getMinScanWidth(symbol: CodeSymbol): number {
-	const moduleSize = isBarcode(symbol) ? MIN_BARCODE_MODULE_SIZE : MIN_QR_MODULE_SIZE;
-	return getTotalColumnCount(symbol) * moduleSize;
+	return getModuleWidth(symbol) * FORMATS[symbol.format].minModuleSize;
 }
