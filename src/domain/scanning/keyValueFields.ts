@@ -1,33 +1,37 @@
-const FIELD = /([A-Z0-9-]+):((?:\\[\\;,:"]|[^\\;])*)(?:;|$)/iy;
-
-/**
- * Splits "KEY:value;KEY:value;;", the syntax that WiFi and MECARD codes share. Values stay
- * escaped. Returns null for a repeated key, an unknown escape, or a key outside `knownKeys`.
- */
-export function parseKeyValueFields(body: string, knownKeys: string[]): Map<string, string> | null {
-	const fields = new Map<string, string>();
-	let index = 0;
-	while (!/^;*\s*$/.test(body.slice(index))) {
-		FIELD.lastIndex = index;
-		const [match, rawKey = "", value = ""] = FIELD.exec(body) ?? [];
-		const key = rawKey.toUpperCase();
-		if (!match || fields.has(key) || !knownKeys.includes(key)) return null;
-		fields.set(key, value);
-		index += match.length;
-	}
-	return fields;
-}
-
-export function unescapeValue(value: string): string {
-	return value.replace(/\\(.)/g, "$1");
-}
-
-/** Splits `value` at each `separator` that no backslash escapes. The parts stay escaped. */
-export function splitUnescaped(value: string, separator: string): string[] {
+/** Splits `text` at each `separator` that no backslash escapes. The parts stay escaped. */
+export function splitAtSeparator(text: string, separator: string): string[] {
 	const parts = [""];
-	for (const token of value.match(/\\?[\s\S]/g) ?? []) {
+	for (const token of text.match(/\\?[\s\S]/g) ?? []) {
 		if (token === separator) parts.push("");
 		else parts[parts.length - 1] += token;
 	}
 	return parts;
+}
+
+/** A backslash before any other character is literal: some generators escape nothing. */
+export function unescapeValue(value: string): string {
+	return value.replace(/\\([\\;,:"])/g, "$1");
+}
+
+/**
+ * Reads "KEY:value;KEY:value;;", the syntax that WiFi and MECARD codes share, as pairs of an
+ * upper-case key and an escaped value. `keyPattern` matches a part that starts a field.
+ */
+export function parseKeyValueFields(body: string, keyPattern: RegExp): [string, string][] {
+	const fields: [string, string][] = [];
+	// Some generators end the text with a line break or a control character.
+	const parts = splitAtSeparator(body.replace(/\p{Cc}+$/u, ""), ";");
+	while (parts.at(-1) === "") parts.pop();
+	for (const part of parts) {
+		const [prefix, key] = keyPattern.exec(part) ?? [];
+		const previousField = fields.at(-1);
+		if (prefix && key) fields.push([key.toUpperCase(), part.slice(prefix.length)]);
+		// The semicolon was part of the previous value, and its generator did not escape it.
+		else if (previousField) previousField[1] += `;${part}`;
+	}
+	return fields;
+}
+
+export function listValues(fields: [string, string][], key: string): string[] {
+	return fields.filter(([fieldKey]) => fieldKey === key).map(([, value]) => value);
 }

@@ -1,10 +1,12 @@
-import type { ContactPayload } from "../cards/contact";
-import { parseKeyValueFields, splitUnescaped, unescapeValue } from "./keyValueFields";
+import type { Payload } from "../cards/cardSchema";
+import { decodePercentEncoding, LINE_BREAKS } from "../text";
+import { listValues, parseKeyValueFields, splitAtSeparator, unescapeValue } from "./keyValueFields";
 
-const VCARD_PROPERTIES = ["VERSION", "N", "FN", "ORG", "TITLE", "TEL", "EMAIL", "URL"];
+const MECARD_PREFIX = /^MECARD:/i;
+const MECARD_KEY = /^([A-Z-]+):/i;
 
-/** Parameters that restate a default. Any other, such as TYPE=WORK, would be lost. */
-const DEFAULT_PARAMETER = /^(?:CHARSET=UTF-8|(?:TYPE=)?(?:INTERNET|VOICE|PREF))$/i;
+/** An optional group, the name, any parameters, and the value: "item1.TEL;TYPE=CELL:+1...". */
+const VCARD_LINE = /^(?:[\w-]+\.)?([\w-]+)([^:]*):(.*)$/;
 
 function unescapeVcardText(value: string): string {
 	return value.replace(/\\(.)/g, (_match, character: string) =>
@@ -12,80 +14,65 @@ function unescapeVcardText(value: string): string {
 	);
 }
 
-function splitWords(text: string): string[] {
-	return text.split(/[\s,]+/).filter(Boolean);
+/** Version 2.1 writes other text than ASCII as "=C3=A9". */
+function decodeQuotedPrintable(value: string): string {
+	return decodePercentEncoding(value.replaceAll("%", "%25").replaceAll("=", "%"));
 }
 
-/** Returns the escaped values by property name, or null if a contact card has no field for one. */
-function parseVcardProperties(text: string): Map<string, string> | null {
-	// Version 2.1 keeps the whitespace of a folded line, and readers disagree on that.
-	if (/^VERSION:2/im.test(text) && /\n[ \t]/.test(text)) return null;
-	const lines = text
-		.replace(/\r?\n[ \t]/g, "")
-		.split(/\r?\n/)
-		.filter(Boolean);
-	if (lines.shift()?.toUpperCase() !== "BEGIN:VCARD") return null;
-	if (lines.pop()?.toUpperCase() !== "END:VCARD") return null;
-
-	const properties = new Map<string, string>();
-	for (const line of lines) {
-		const colonIndex = line.indexOf(":");
-		if (colonIndex < 0) return null;
-		const [name = "", ...parameters] = line.slice(0, colonIndex).toUpperCase().split(";");
-		const value = line.slice(colonIndex + 1);
-		if (/^;*$/.test(value)) continue;
-		const hasUnknownEscape = name !== "URL" && value.replace(/\\[\\,;nN]/g, "").includes("\\");
-		if (!VCARD_PROPERTIES.includes(name) || properties.has(name) || hasUnknownEscape) return null;
-		if (!parameters.every((parameter) => DEFAULT_PARAMETER.test(parameter))) return null;
-		properties.set(name, value);
-	}
-	return properties;
+function parseVcardProperties(text: string): [name: string, value: string][] {
+	const unfoldedText = text.replace(/\r?\n[ \t]/g, "").replace(/=\r?\n(?==)/g, "");
+	return unfoldedText.split(LINE_BREAKS).map((line) => {
+		const [, name = "", parameters = "", value = ""] = VCARD_LINE.exec(line) ?? [];
+		const isQuotedPrintable = /QUOTED-PRINTABLE/i.test(parameters);
+		return [name.toUpperCase(), isQuotedPrintable ? decodeQuotedPrintable(value) : value];
+	});
 }
 
-/** Returns null unless a contact card keeps every value of the vCard in `text`. */
-export function parseVcard(text: string): ContactPayload | null {
+function joinParts(parts: (string | undefined)[], separator: string): string {
+	return parts
+		.map((part) => part?.trim())
+		.filter(Boolean)
+		.join(separator);
+}
+
+export function parseVcard(text: string): Payload<"contact"> | null {
+	if (!/^BEGIN:VCARD/i.test(text)) return null;
 	const properties = parseVcardProperties(text);
-	if (!properties) return null;
-	const getText = (name: string) => unescapeVcardText(properties.get(name) ?? "");
+	const listTexts = (name: string) => listValues(properties, name).map(unescapeVcardText);
 	const getComponents = (name: string) =>
-		splitUnescaped(properties.get(name) ?? "", ";").map(unescapeVcardText);
+		splitAtSeparator(listValues(properties, name)[0] ?? "", ";").map(unescapeVcardText);
 
-	const [family, given, middle, prefix, suffix, ...extraNameParts] = getComponents("N");
-	const nameParts = [prefix, given, middle, family, suffix, ...extraNameParts].filter(Boolean);
-	const fullName = getText("FN") || nameParts.join(" ");
-	const [org, ...departments] = getComponents("ORG");
-	const fullNameWords = splitWords(fullName);
-	if (!splitWords(nameParts.join(" ")).every((word) => fullNameWords.includes(word))) return null;
-	if (departments.some(Boolean)) return null;
-
+	const [family, given, middle, prefix, suffix] = getComponents("N");
+	const org = joinParts(getComponents("ORG"), ", ");
+	const [phone, secondPhone] = listTexts("TEL").map((number) => number.replace(/^tel:/i, ""));
 	return {
-		fullName,
+		fullName: listTexts("FN")[0] || joinParts([prefix, given, middle, family, suffix], " ") || org,
 		org,
-		title: getText("TITLE"),
-		phone: getText("TEL"),
-		email: getText("EMAIL"),
-		url: properties.get("URL"),
+		title: listTexts("TITLE")[0],
+		phone,
+		secondPhone,
+		email: listTexts("EMAIL")[0],
+		address: joinParts(getComponents("ADR"), ", "),
+		url: listTexts("URL")[0],
 	};
 }
 
-/** Returns null unless a contact card keeps every value of the MECARD in `text`. */
-export function parseMecard(text: string): ContactPayload | null {
-	const knownKeys = ["N", "ORG", "TEL", "EMAIL", "URL"];
-	const fields = parseKeyValueFields(text.slice("MECARD:".length), knownKeys);
-	if (!fields) return null;
-	const getText = (key: string) => unescapeValue(fields.get(key) ?? "");
+export function parseMecard(text: string): Payload<"contact"> | null {
+	if (!MECARD_PREFIX.test(text)) return null;
+	const fields = parseKeyValueFields(text.replace(MECARD_PREFIX, ""), MECARD_KEY);
+	const listTexts = (key: string) => listValues(fields, key).map(unescapeValue);
+	const getParts = (key: string) =>
+		splitAtSeparator(listValues(fields, key)[0] ?? "", ",").map(unescapeValue);
 
-	// MECARD writes "Family,Given".
-	const nameParts = splitUnescaped(fields.get("N") ?? "", ",");
-	if (nameParts.length > 2) return null;
+	const [phone, secondPhone] = listTexts("TEL");
 	return {
-		fullName: nameParts
-			.map((part) => unescapeValue(part).trim())
-			.reverse()
-			.join(" "),
-		org: getText("ORG"),
-		phone: getText("TEL"),
-		email: getText("EMAIL"),
-		url: getText("URL"),
+		// MECARD writes "Family,Given".
+		fullName: joinParts(getParts("N").reverse(), " "),
+		org: listTexts("ORG")[0],
+		phone,
+		secondPhone,
+		email: listTexts("EMAIL")[0],
+		address: joinParts(getParts("ADR"), ", "),
+		url: listTexts("URL")[0],
 	};
 }

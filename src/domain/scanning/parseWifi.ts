@@ -1,26 +1,24 @@
-import { WIFI_SECURITY_TYPES, type WifiPayload } from "../cards/wifi";
-import { parseKeyValueFields, unescapeValue } from "./keyValueFields";
+import type { Payload } from "../cards/cardSchema";
+import { listValues, parseKeyValueFields, unescapeValue } from "./keyValueFields";
 
-/** Returns null unless a WiFi card keeps every value of `text`, which starts with "WIFI:". */
-export function parseWifi(text: string): WifiPayload | null {
-	const fields = parseKeyValueFields(text.slice("WIFI:".length), ["T", "S", "P", "H"]);
-	if (!fields) return null;
+const PREFIX = /^\s*WIFI:/i;
+const FIELD_KEY = /^\s*([A-Z]|PH2):/i;
 
-	const ssid = fields.get("S") ?? "";
-	const password = fields.get("P") ?? "";
-	const securityName = (fields.get("T") || "nopass").toLowerCase();
-	const security = WIFI_SECURITY_TYPES.find((type) => type.toLowerCase() === securityName);
-	const hiddenValue = (fields.get("H") || "false").toLowerCase();
+/** Returns null unless `text` is a WiFi string with a network name. */
+export function parseWifi(text: string): Payload<"wifi"> | null {
+	if (!PREFIX.test(text)) return null;
+	const fields = parseKeyValueFields(text.replace(PREFIX, ""), FIELD_KEY);
+	// Some generators quote a value so that it is not taken for hex.
+	const getValue = (key: string) =>
+		unescapeValue((listValues(fields, key)[0] ?? "").replace(/^"(.*[^\\])"$/, "$1"));
 
-	// Scanners disagree on whether unescaped outer quotes are part of a value.
-	const hasQuotedValue = ssid.startsWith('"') || password.startsWith('"');
-	const dropsPassword = security === "nopass" && password !== "";
-	if (!security || hasQuotedValue || dropsPassword) return null;
-	if (hiddenValue !== "true" && hiddenValue !== "false") return null;
+	const [ssid, password] = [getValue("S"), getValue("P")];
+	if (ssid === "") return null;
+	const protectedSecurity = getValue("T").toUpperCase() === "WEP" ? "WEP" : "WPA";
 	return {
-		ssid: unescapeValue(ssid),
-		password: unescapeValue(password),
-		security,
-		hidden: hiddenValue === "true",
+		ssid,
+		password,
+		security: password === "" ? "nopass" : protectedSecurity,
+		hidden: getValue("H").toLowerCase() === "true",
 	};
 }
