@@ -1,7 +1,3 @@
-import { z } from "zod";
-
-export const hexColorSchema = z.string().regex(/^#[0-9A-F]{6}$/i);
-
 export type CardColors = { fgColor: string; bgColor: string };
 
 export const COLOR_PRESETS = {
@@ -12,6 +8,36 @@ export const COLOR_PRESETS = {
 	pink: { fgColor: "#6E1230", bgColor: "#FFE6EA" },
 	yellow: { fgColor: "#111113", bgColor: "#FFF1CC" },
 } satisfies Record<string, CardColors>;
+
+/** White text has a contrast of at least 5:1 on each. */
+export const ACCENT_COLORS = {
+	teal: "#0A6B57",
+	blue: "#1F4FD8",
+	red: "#B4234A",
+	purple: "#6B35C9",
+	gold: "#8A6500",
+	cyan: "#0E7490",
+	grey: "#3F4A5A",
+	pink: "#A21CAF",
+	green: "#4D7C0F",
+	orange: "#C2410C",
+	navy: "#1E3A8A",
+	brown: "#7C4A2D",
+};
+
+/** The first of the accent colours that occur least often in `usedColors`. */
+export function selectAccentColor(usedColors: string[]): string {
+	const countUses = (color: string) => usedColors.filter((used) => used === color).length;
+	return Object.values(ACCENT_COLORS).reduce((leastUsed, color) =>
+		countUses(color) < countUses(leastUsed) ? color : leastUsed,
+	);
+}
+
+/** Cycles through the accent colours, so that neighbouring indexes differ. */
+export function getAccentColorAt(index: number): string {
+	const colors = Object.values(ACCENT_COLORS);
+	return colors[index % colors.length] ?? ACCENT_COLORS.teal;
+}
 
 export const BLACK = "#000000";
 export const WHITE = "#FFFFFF";
@@ -54,6 +80,11 @@ export function calculateContrast(firstColor: string, secondColor: string): numb
 
 export function isDarkColor(color: string): boolean {
 	return calculateContrast(color, WHITE) > calculateContrast(color, BLACK);
+}
+
+/** White or black, whichever contrasts more with `backgroundColor`. */
+export function getContrastingColor(backgroundColor: string): string {
+	return isDarkColor(backgroundColor) ? WHITE : BLACK;
 }
 
 /** Interpolates each channel; `ratio` 0 gives `startColor` and 1 gives `endColor`. */

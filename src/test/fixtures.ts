@@ -1,7 +1,9 @@
-import { type Card, createCard, createContentSymbol } from "../domain/cards/card";
-import type { CardContent } from "../domain/cards/payload";
-import { COLOR_PRESETS } from "../domain/colors";
+import type { Card, CardAttributes, CardContent, CardMetadata } from "../domain/cards/cardSchema";
+import { createContentSymbol } from "../domain/cards/content";
+import { COLOR_PRESETS, getAccentColorAt } from "../domain/colors";
 import { type Entitlement, PRO_PRODUCT_ID } from "../domain/entitlement/entitlement";
+import { interpretScannedCode } from "../domain/scanning/scannedCode";
+import type { SymbolFormat } from "../domain/symbols/formats";
 import type { WidgetBinding } from "../domain/widgets/binding";
 
 /** One normalised content for each card type and each barcode format. */
@@ -23,6 +25,11 @@ export const SAMPLE_CONTENTS = {
 	code39: { type: "barcode", payload: { format: "CODE39", value: "GYM-4471" } },
 	itf: { type: "barcode", payload: { format: "ITF", value: "0012345678" } },
 	codabar: { type: "barcode", payload: { format: "CODABAR", value: "A21234000123B" } },
+	upcE: { type: "barcode", payload: { format: "UPCE", value: "01234565" } },
+	code93: { type: "barcode", payload: { format: "CODE93", value: "POOL-93" } },
+	aztec: { type: "barcode", payload: { format: "AZTEC", value: "634004024012345678" } },
+	dataMatrix: { type: "barcode", payload: { format: "DATA_MATRIX", value: "LOCKER-7702" } },
+	pdf417: { type: "barcode", payload: { format: "PDF417", value: "6061000000000000" } },
 } satisfies Record<string, CardContent>;
 
 export const PRO_ENTITLEMENT: Entitlement = {
@@ -32,14 +39,53 @@ export const PRO_ENTITLEMENT: Entitlement = {
 	verifiedAt: 1,
 };
 
-type CardOverrides = Partial<Pick<Card, "id" | "name" | "fgColor" | "bgColor" | "sortOrder">>;
-
-export function createTestCard(content: CardContent, overrides: CardOverrides = {}): Card {
+export function createTestCard(
+	content: CardContent,
+	overrides: Partial<CardAttributes & CardMetadata> = {},
+): Card {
 	const result = createContentSymbol(content);
-	if (result.isTooLong) throw new Error(`content of type ${content.type} exceeds QR capacity`);
-	const defaults = { id: "card-1", name: "Test card", sortOrder: 0, createdAt: 1, updatedAt: 1 };
-	const fields = { ...defaults, ...COLOR_PRESETS.white, ...overrides };
-	return createCard({ ...fields, ...content, symbol: result.symbol }, fields);
+	if (result.isTooLong) throw new Error(`content of type ${content.type} exceeds its capacity`);
+	return {
+		id: "card-1",
+		name: "Test card",
+		sortOrder: 0,
+		createdAt: 1,
+		updatedAt: 1,
+		...COLOR_PRESETS.white,
+		accentColor: getAccentColorAt(overrides.sortOrder ?? 0),
+		...overrides,
+		...content,
+		symbol: result.symbol,
+	};
+}
+
+/** What a scanner reports for `data`. Text stands for its UTF-8 bytes. */
+export function createScannedCode<Format extends string>(
+	format: Format,
+	data: string | Uint8Array,
+	isGs1 = false,
+) {
+	return { format, bytes: new Uint8Array(Buffer.from(data)), isGs1 };
+}
+
+/** The content, with its raw code, of a card that was scanned from `data`. */
+export function createScannedContent(
+	format: SymbolFormat,
+	data: string | Uint8Array,
+	isGs1 = false,
+): CardContent {
+	const outcome = interpretScannedCode(createScannedCode(format, data, isGs1));
+	if (!outcome.isAccepted) throw new Error(`data is refused as ${outcome.reason}`);
+	return outcome.content;
+}
+
+/** The same bytes for the same `byteCount`, with no pattern that an encoder could compact. */
+export function createRandomBytes(byteCount: number): Uint8Array {
+	let state = byteCount + 1;
+	return Uint8Array.from({ length: byteCount }, () => {
+		state = (state * 48_271) % 2_147_483_647;
+		return state % 256;
+	});
 }
 
 /** URL cards with the ids "card-1", "card-2", ... and the names "Card 1", "Card 2", ... */
@@ -69,10 +115,4 @@ export function createTestBinding(overrides: Partial<WidgetBinding> = {}): Widge
 		createdAt,
 		...overrides,
 	};
-}
-
-/** The text that zxing-wasm reports, which is 13 digits for a UPC-A. */
-export function getZxingText(content: CardContent, encodedText: string): string {
-	const isUpcA = content.type === "barcode" && content.payload.format === "UPCA";
-	return isUpcA ? `0${encodedText}` : encodedText;
 }

@@ -6,5 +6,8 @@ export function createMemoryStorage(values: Record<string, string> = {}): KeyVal
 		set(key, value) {
 			values[key] = value;
 		},
+		remove(key) {
+			delete values[key];
+		},
 	};
 }

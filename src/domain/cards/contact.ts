@@ -1,49 +1,45 @@
-import { z } from "zod";
-import { LINE_BREAKS, removeInvisibleMarks } from "../text";
+import { isBlank, LINE_BREAKS } from "../text";
+import type { Payload } from "./cardSchema";
 import type { CardTypeDefinition } from "./definition";
 import { normalizeEmailAddress } from "./email";
 import { normalizePhoneNumber } from "./phone";
 import { encodeUrl, normalizeUrl } from "./url";
-import { reportIncomplete } from "./validation";
+import { reportIncomplete, type ValidationReport } from "./validation";
 
-const schema = z.object({
-	fullName: z.string(),
-	org: z.string().optional(),
-	title: z.string().optional(),
-	phone: z.string().optional(),
-	email: z.string().optional(),
-	url: z.string().optional(),
-});
-
-export type ContactPayload = z.infer<typeof schema>;
-
-function hasContent(value: string | undefined): value is string {
-	return value !== undefined && removeInvisibleMarks(value).trim() !== "";
-}
+type OptionalField = Exclude<keyof Payload<"contact">, "fullName">;
+type Normalizer = (value: string, field: string, report: ValidationReport) => string;
 
 function normalizeText(value: string): string {
 	return value.trim().replace(LINE_BREAKS, "\n");
 }
+
+const NORMALIZERS: [OptionalField, Normalizer][] = [
+	["org", normalizeText],
+	["title", normalizeText],
+	["phone", normalizePhoneNumber],
+	["secondPhone", normalizePhoneNumber],
+	["email", normalizeEmailAddress],
+	["address", normalizeText],
+	["url", normalizeUrl],
+];
 
 /** RFC 2426 section 4. */
 function escapeText(value: string): string {
 	return value.replace(/[\\,;]/g, "\\$&").replace(LINE_BREAKS, "\\n");
 }
 
-export const contactDefinition: CardTypeDefinition<ContactPayload> = {
-	schema,
-	emptyInput: { fullName: "", org: "", title: "", phone: "", email: "", url: "" },
-	normalize({ fullName, org, title, phone, email, url }, report) {
-		if (!hasContent(fullName)) reportIncomplete(report, "fullName", "fullNameRequired");
-		const payload: ContactPayload = { fullName: normalizeText(fullName) };
-		if (hasContent(org)) payload.org = normalizeText(org);
-		if (hasContent(title)) payload.title = normalizeText(title);
-		if (hasContent(phone)) payload.phone = normalizePhoneNumber(phone, "phone", report);
-		if (hasContent(email)) payload.email = normalizeEmailAddress(email, "email", report);
-		if (hasContent(url)) payload.url = normalizeUrl(url, "url", report);
+export const contactDefinition: CardTypeDefinition<"contact"> = {
+	emptyInput: { fullName: "", ...Object.fromEntries(NORMALIZERS.map(([field]) => [field, ""])) },
+	normalize(input, report) {
+		if (isBlank(input.fullName)) reportIncomplete(report, "fullName", "fullNameRequired");
+		const payload: Payload<"contact"> = { fullName: normalizeText(input.fullName) };
+		for (const [field, normalizeField] of NORMALIZERS) {
+			const value = input[field] ?? "";
+			if (!isBlank(value)) payload[field] = normalizeField(value, field, report);
+		}
 		return payload;
 	},
-	encode({ fullName, org, title, phone, email, url }) {
+	encode({ fullName, org, title, phone, secondPhone, email, address, url }) {
 		// Lines are not folded, because Android's contact importer fails on folded lines.
 		const lines = [
 			"BEGIN:VCARD",
@@ -53,11 +49,21 @@ export const contactDefinition: CardTypeDefinition<ContactPayload> = {
 			org && `ORG:${escapeText(org)}`,
 			title && `TITLE:${escapeText(title)}`,
 			phone && `TEL:${phone}`,
+			secondPhone && `TEL:${secondPhone}`,
 			email && `EMAIL:${escapeText(email)}`,
+			// The whole address is the street component, because its parts differ between countries.
+			address && `ADR:;;${escapeText(address)};;;;`,
 			url && `URL:${encodeUrl(url)}`,
 			"END:VCARD",
 		];
 		return `${lines.filter(Boolean).join("\r\n")}\r\n`;
 	},
 	summarize: ({ fullName }) => fullName,
+	suggestName: ({ fullName }) => fullName,
+	listValues: (payload) => [
+		{ label: "contactName", value: payload.fullName },
+		...(["phone", "secondPhone", "email", "org", "title", "address", "url"] as const).map(
+			(label) => ({ label, value: payload[label] }),
+		),
+	],
 };

@@ -1,9 +1,8 @@
-import { z } from "zod";
 import { LINE_BREAKS, removeInvisibleMarks } from "../text";
 import type { CardTypeDefinition } from "./definition";
 import { reportIncomplete, type ValidationReport } from "./validation";
 
-function isEmailAddress(address: string): boolean {
+export function isEmailAddress(address: string): boolean {
 	const [localPart, domain, ...extraParts] = address.split("@", 3);
 	if (!localPart || !domain || extraParts.length > 0) return false;
 	const domainLabels = domain.split(".");
@@ -32,16 +31,7 @@ function encodeComponent(value: string): string {
 	return encodeURIComponent(value.replace(LINE_BREAKS, "\r\n"));
 }
 
-const schema = z.object({
-	to: z.string(),
-	subject: z.string().optional(),
-	body: z.string().optional(),
-});
-
-export type EmailPayload = z.infer<typeof schema>;
-
-export const emailDefinition: CardTypeDefinition<EmailPayload> = {
-	schema,
+export const emailDefinition: CardTypeDefinition<"email"> = {
 	emptyInput: { to: "", subject: "", body: "" },
 	normalize: ({ to, subject, body }, report) => ({
 		to: normalizeEmailAddress(to, "to", report),
@@ -56,4 +46,10 @@ export const emailDefinition: CardTypeDefinition<EmailPayload> = {
 		return query ? `mailto:${address}?${query}` : `mailto:${address}`;
 	},
 	summarize: ({ to }) => to,
+	suggestName: ({ to }) => to,
+	listValues: ({ to, subject, body }) => [
+		{ label: "email", value: to },
+		{ label: "subject", value: subject },
+		{ label: "body", value: body },
+	],
 };

@@ -1,40 +1,16 @@
-import { exceedsQrCapacity } from "../symbols/qrCapacity";
-import type { SymbolFormat } from "../symbols/symbol";
-import { getFirstLine } from "../text";
-import { barcodeDefinition } from "./barcode";
-import { contactDefinition } from "./contact";
-import type { CardTypeDefinition } from "./definition";
-import { emailDefinition } from "./email";
-import { paymentDefinition } from "./payment";
-import { phoneDefinition } from "./phone";
-import { removePasswords } from "./secrets";
-import { textDefinition } from "./text";
-import { urlDefinition } from "./url";
-import { checkCharacters, createReport, type FieldError, type FieldNotice } from "./validation";
-import { wifiDefinition } from "./wifi";
-
-/** In the order that the type picker lists them. */
-const definitionsByType = {
-	wifi: wifiDefinition,
-	contact: contactDefinition,
-	url: urlDefinition,
-	text: textDefinition,
-	email: emailDefinition,
-	phone: phoneDefinition,
-	payment: paymentDefinition,
-	barcode: barcodeDefinition,
-};
-
-export type CardType = keyof typeof definitionsByType;
-export type Payload<Type extends CardType> = (typeof definitionsByType)[Type]["emptyInput"];
-export type CardContent<Types extends CardType = CardType> = {
-	[Type in Types]: { type: Type; payload: Payload<Type> };
-}[Types];
-
-export const CARD_TYPES = Object.keys(definitionsByType) as CardType[];
-
-/** The mapped type lets TypeScript correlate a generic `type` with its payload. */
-const DEFINITIONS: { [Type in CardType]: CardTypeDefinition<Payload<Type>> } = definitionsByType;
+import { encodeUtf8 } from "../bytes";
+import { exceedsCapacity } from "../symbols/capacity";
+import type { CardContent, CardType, Payload } from "./cardSchema";
+import { DEFINITIONS } from "./cardTypes";
+import { INPUT_SCHEMAS, type Input } from "./inputSchema";
+import {
+	type Choice,
+	checkCharacters,
+	createReport,
+	type FieldError,
+	type FieldNotice,
+	type ValidationReport,
+} from "./validation";
 
 export type PayloadValidation<Type extends CardType> =
 	| { isValid: true; payload: Payload<Type>; notices: FieldNotice[] }
@@ -48,67 +24,84 @@ export function createContent<Type extends CardType>(
 	return { type, payload } as CardContent;
 }
 
-export function getEmptyInput<Type extends CardType>(type: Type): Payload<Type> {
-	return DEFINITIONS[type].emptyInput;
+/** The editor's values for a saved `payload`, or for a new card without one. */
+export function createPayloadInput<Type extends CardType>(
+	type: Type,
+	payload?: Payload<Type>,
+): Input<Type> {
+	const { emptyInput, createInput } = DEFINITIONS[type];
+	return { ...emptyInput, ...(payload && createInput ? createInput(payload) : payload) };
 }
 
-/** Returns `input` if it has the payload shape of `type`, without applying the type's rules. */
-export function parsePayloadShape<Type extends CardType>(
+/** Returns `input` if it has the shape of the editor's fields for `type`. */
+export function parseInputShape<Type extends CardType>(
 	type: Type,
 	input: unknown,
-): Payload<Type> | undefined {
-	return DEFINITIONS[type].schema.safeParse(input).data;
+): Input<Type> | undefined {
+	return INPUT_SCHEMAS[type].safeParse(input).data as Input<Type> | undefined;
 }
 
-function getTextFields(payload: object): [field: string, value: string][] {
-	return Object.entries(payload).filter(([, value]) => typeof value === "string");
+function getTextFields(values: object): [field: string, value: string][] {
+	return Object.entries(values).filter(([, value]) => typeof value === "string");
 }
 
-/** The error for content above QR capacity. It points at the longest field. */
+/** The error for content above its format's capacity. It points at the longest field. */
 export function createTooLongError(payload: object): FieldError {
 	const [longestField] = getTextFields(payload).sort(([, a], [, b]) => b.length - a.length);
 	return { field: longestField?.[0] ?? "", code: "tooLongToEncode" };
 }
 
-/** Validates and normalises `input`. It never throws and never runs an encoder. */
-export function validatePayload<Type extends CardType>(
+function checkCapacity(content: CardContent, report: ValidationReport): void {
+	const format = content.type === "barcode" ? content.payload.format : "QR";
+	const isTooLong = (text: string) =>
+		exceedsCapacity({ format, bytes: encodeUtf8(text), isGs1: false });
+	// An incomplete form cannot be encoded, but one oversized field is already conclusive.
+	const hasExcess =
+		report.errors.length === 0
+			? isTooLong(encodePayload(content.type, content.payload))
+			: report.errors.every((error) => error.isIncomplete || error.choices) &&
+				getTextFields(content.payload).some(([, value]) => isTooLong(value));
+	if (hasExcess) report.errors.unshift(createTooLongError(content.payload));
+}
+
+/** Returns the normalised payload, which is meaningful only if nothing is added to `report.errors`. */
+export function normalizePayload<Type extends CardType>(
 	type: Type,
 	input: unknown,
-): PayloadValidation<Type> {
-	const shapedInput = parsePayloadShape(type, input);
-	if (!shapedInput) return { isValid: false, errors: [{ field: "", code: "wrongShape" }] };
-	const report = createReport();
+	report: ValidationReport,
+): Payload<Type> | undefined {
+	const shapedInput = parseInputShape(type, input);
+	if (!shapedInput) {
+		report.errors.push({ field: "", code: "wrongShape" });
+		return undefined;
+	}
 	const payload = DEFINITIONS[type].normalize(shapedInput, report);
 	for (const [field, value] of getTextFields(payload)) {
 		if (!report.errors.some((error) => error.field === field)) {
 			checkCharacters(report, field, value);
 		}
 	}
-	// An incomplete form cannot be encoded, but one oversized field is already conclusive.
-	const isTooLong =
-		report.errors.length === 0
-			? exceedsQrCapacity(encodePayload(type, payload))
-			: report.errors.every((error) => error.isIncomplete) &&
-				getTextFields(payload).some(([, value]) => exceedsQrCapacity(value));
-	if (isTooLong) report.errors.unshift(createTooLongError(payload));
-	return report.errors.length > 0
-		? { isValid: false, errors: report.errors }
-		: { isValid: true, payload, notices: report.notices };
+	checkCapacity(createContent(type, payload), report);
+	return payload;
 }
 
-/** Returns the text that a scanner reads from a payload that `validatePayload` returned. */
+/**
+ * Validates and normalises `input`. `choices` are those that the user picked from earlier errors.
+ * It never throws and never runs an encoder.
+ */
+export function validatePayload<Type extends CardType>(
+	type: Type,
+	input: unknown,
+	choices: Choice[] = [],
+): PayloadValidation<Type> {
+	const report = createReport(choices);
+	const payload = normalizePayload(type, input, report);
+	return payload && report.errors.length === 0
+		? { isValid: true, payload, notices: report.notices }
+		: { isValid: false, errors: report.errors };
+}
+
+/** Returns the text that a scanner reads from a typed card. */
 export function encodePayload<Type extends CardType>(type: Type, payload: Payload<Type>): string {
 	return DEFINITIONS[type].encode(payload);
-}
-
-/** One line without passwords, for tiles, search and suggested names. */
-export function summarizePayload<Type extends CardType>(
-	type: Type,
-	payload: Payload<Type>,
-): string {
-	return getFirstLine(removePasswords(DEFINITIONS[type].summarize(payload)));
-}
-
-export function getSymbolFormat(content: CardContent): SymbolFormat {
-	return content.type === "barcode" ? content.payload.format : "QR";
 }

@@ -1,76 +1,96 @@
-import { z } from "zod";
-import { encodeUtf8, hasOuterWhitespace } from "../text";
+import { groupByFour } from "../text";
 import type { CardTypeDefinition } from "./definition";
-import { checkRequiredText } from "./validation";
+import { bankTransferForm, isIban } from "./payments/bankTransfer";
+import { hasValidCrc, isEmvCode } from "./payments/emv";
+import type { PaymentForm, PaymentInput, PaymentMethod } from "./payments/methods";
+import { pixForm } from "./payments/pix";
+import { findPaymentScheme } from "./payments/schemes";
+import { isUpiId, upiForm } from "./payments/upi";
+import {
+	checkCharacters,
+	checkRequiredText,
+	createReport,
+	type ValidationReport,
+} from "./validation";
 
 export const MAX_PAYMENT_LENGTH = 500;
 
-const EMV_PREFIX = /^000201/;
-const BARE_UPI_ID = /^[\w.-]+@[a-z]+$/i;
+const FORMS = { bank: bankTransferForm, upi: upiForm, pix: pixForm } satisfies Record<
+	Exclude<PaymentMethod, "other">,
+	PaymentForm
+>;
 
-/** Names are trademarks or standards, so they are the same in every language. */
-const PAYMENT_SCHEMES: [name: string, pattern: RegExp][] = [
-	["PIX", /^000201.*br\.gov\.bcb\.pix/i],
-	["EMV", EMV_PREFIX],
-	["SEPA", /^BCD\r?\n00\d\r?\n/],
-	["Swiss QR", /^SPC\r?\n\d{4}\r?\n/],
-	["QR Platba", /^SPD\*\d/],
-	["UPI", /^upi:\/\//i],
-	["payto", /^payto:\/\//i],
-	["Bitcoin", /^bitcoin:/i],
-	["Bitcoin Cash", /^bitcoincash:/i],
-	["Lightning", /^lightning:/i],
-	["Ethereum", /^ethereum:/i],
-	["Litecoin", /^litecoin:/i],
-	["Dogecoin", /^dogecoin:/i],
-	["Monero", /^monero:/i],
-	["Solana", /^solana:/i],
-];
+const EMPTY_INPUT: PaymentInput = {
+	method: "other",
+	content: "",
+	payee: "",
+	iban: "",
+	bic: "",
+	upiId: "",
+	pixKey: "",
+	city: "",
+	amount: "",
+	reference: "",
+};
 
-export function findPaymentScheme(content: string): string | undefined {
-	return PAYMENT_SCHEMES.find(([, pattern]) => pattern.test(content.trim()))?.[0];
-}
-
-/** CRC-16/CCITT-FALSE, as EMVCo's merchant-presented QR specification requires. */
-function calculateCrc(text: string): number {
-	let crc = 0xffff;
-	for (const byte of encodeUtf8(text)) {
-		crc ^= byte << 8;
-		for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
-			crc = (crc & 0x8000 ? (crc << 1) ^ 0x1021 : crc << 1) & 0xffff;
-		}
+/** Reads a code of one of the three methods, whoever wrote it. */
+function parseContent(content: string) {
+	for (const method of ["bank", "upi", "pix"] as const) {
+		const values = FORMS[method].parse(content.trim());
+		if (values) return { ...values, method };
 	}
-	return crc;
+	return null;
 }
 
-function hasValidEmvCrc(content: string): boolean {
-	return (
-		/6304[0-9A-F]{4}$/i.test(content) &&
-		Number.parseInt(content.slice(-4), 16) === calculateCrc(content.slice(0, -4))
-	);
+function normalizeRawContent(input: string, report: ValidationReport): string {
+	const field = "content";
+	const content = input.trim();
+	const rule = { field, requiredCode: "paymentRequired", maxLength: MAX_PAYMENT_LENGTH } as const;
+	if (!checkRequiredText(report, content, rule)) return content;
+	if (isEmvCode(content) && !hasValidCrc(content)) {
+		report.errors.push({ field, code: "paymentChecksum" });
+	} else if (isIban(content)) {
+		const suggestion = { method: "bank", iban: content, content: "" };
+		report.errors.push({ field, code: "paymentBareIban", suggestion });
+	} else if (isUpiId(content)) {
+		const suggestion = { method: "upi", upiId: content, content: "" };
+		report.errors.push({ field, code: "paymentBareUpiId", suggestion });
+	}
+	return content;
 }
 
-const schema = z.object({ content: z.string() });
-
-export type PaymentPayload = z.infer<typeof schema>;
-
-export const paymentDefinition: CardTypeDefinition<PaymentPayload> = {
-	schema,
-	emptyInput: { content: "" },
+export const paymentDefinition: CardTypeDefinition<"payment"> = {
+	emptyInput: EMPTY_INPUT,
+	/** Opens a form only if it writes the same string again, so that an edit drops no field. */
+	createInput({ content }) {
+		const parsedValues = parseContent(content);
+		if (!parsedValues) return { content };
+		const { currency: _currency, ...values } = parsedValues;
+		const entries = Object.entries(values).filter(([, value]) => value !== undefined);
+		const input: PaymentInput = { ...EMPTY_INPUT, ...Object.fromEntries(entries) };
+		const isExact = FORMS[values.method].build(input, createReport()) === content;
+		return isExact ? input : { content };
+	},
+	affectsOtherFields: () => true,
 	normalize(input, report) {
-		const field = "content";
-		const rule = { field, requiredCode: "paymentRequired", maxLength: MAX_PAYMENT_LENGTH } as const;
-		if (!checkRequiredText(report, input.content, rule)) return input;
-		const content = input.content.trim();
-		if (hasOuterWhitespace(input.content)) {
-			report.notices.push({ field, code: "paymentOuterSpace" });
-		}
-		if (EMV_PREFIX.test(content) && !hasValidEmvCrc(content)) {
-			report.notices.push({ field, code: "paymentChecksum" });
-		}
-		if (BARE_UPI_ID.test(content)) report.notices.push({ field, code: "paymentBareUpiId" });
-		return input;
+		if (input.method === "other") return { content: normalizeRawContent(input.content, report) };
+		checkCharacters(report, "payee", input.payee);
+		checkCharacters(report, "reference", input.reference);
+		return { content: FORMS[input.method].build(input, report) };
 	},
 	encode: ({ content }) => content,
-	summarize: ({ content }) => findPaymentScheme(content) ?? content,
+	summarize: ({ content }) => parseContent(content)?.payee || findPaymentScheme(content) || content,
+	suggestName: ({ method, payee, content }) =>
+		method === "other" ? parseContent(content)?.payee || findPaymentScheme(content) || "" : payee,
+	listValues({ content }) {
+		const { payee, iban, upiId, pixKey, amount, currency, reference } = parseContent(content) ?? {};
+		return [
+			{ label: "payee", value: payee },
+			{ label: "iban", value: iban, displayValue: iban && groupByFour(iban) },
+			{ label: "upiId", value: upiId },
+			{ label: "pixKey", value: pixKey },
+			{ label: "amount", value: amount, displayValue: `${amount} ${currency}` },
+			{ label: "reference", value: reference },
+		];
+	},
 };

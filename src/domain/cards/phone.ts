@@ -1,16 +1,34 @@
-import { z } from "zod";
-import { removeDigitGrouping } from "../text";
+import { parsePhoneNumberFromString } from "libphonenumber-js";
+import { convertDigitsToAscii, removeDigitGrouping } from "../text";
 import type { CardTypeDefinition } from "./definition";
 import type { ValidationReport } from "./validation";
 
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
 
-/** The national trunk prefix in "+44 (0)20 ...", which is not dialled after a country code. */
-const TRUNK_PREFIX = /^(\(?(?:\+|00)\(?\d{1,3}\)?)\(0\)/;
+/** "0044 (0)20 ..." is an international number with a trunk prefix, like "+44 (0)20 ...". */
+const EXIT_CODE_WITH_TRUNK_PREFIX = /^00\d{1,3}\(0\)/;
 
-/** The 0 in "+44 (020) ..." is a trunk prefix in most countries, but part of the number in Italy. */
-const AREA_CODE_WITH_ZERO = /^\(?(?:\+|00)\(?\d{1,3}\)?\(0\d/;
+/** What people write between two numbers. Each can also group the digits of one. */
+const NUMBER_SEPARATORS = [/[/,;|]/, /\s/];
+
+function countDigits(text: string): number {
+	return text.replace(/\D/g, "").length;
+}
+
+function hasSeveralNumbers(text: string): boolean {
+	const hasTwoLongParts = (separator: RegExp) =>
+		text.split(separator).filter((part) => countDigits(part) >= MIN_DIGIT_COUNT).length > 1;
+	return (
+		NUMBER_SEPARATORS.some(hasTwoLongParts) &&
+		!parsePhoneNumberFromString(text, { extract: false })?.isValid()
+	);
+}
+
+/** Removes a trunk prefix where the country has one. An unknown number keeps its digits. */
+function formatE164(digits: string): string {
+	return parsePhoneNumberFromString(`+${digits}`)?.number.slice(1) ?? digits;
+}
 
 /** Returns the digits and any typed plus. Adding a plus would dial another country. */
 export function normalizePhoneNumber(
@@ -19,29 +37,30 @@ export function normalizePhoneNumber(
 	report: ValidationReport,
 ): string {
 	const text = removeDigitGrouping(input).replace(/^tel:|[./]/gi, "");
-	const number = text.replace(TRUNK_PREFIX, "$1").replace(/[()]/g, "");
+	const number = text.replace(/[()]/g, "");
 	const digits = number.replace(/^\+/, "");
-	if (/\D/.test(digits)) {
+	const hasPlus = digits !== number;
+	if (hasSeveralNumbers(convertDigitsToAscii(input))) {
+		report.errors.push({ field, code: "phoneSeveralNumbers" });
+	} else if (/\D/.test(digits)) {
 		report.errors.push({ field, code: "digitsOnly" });
 	} else if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT) {
 		const isIncomplete = digits.length < MIN_DIGIT_COUNT;
 		report.errors.push({ field, code: "phoneDigitCount", isIncomplete });
-	} else if (AREA_CODE_WITH_ZERO.test(text)) {
-		report.notices.push({ field, code: "phoneAreaCodeZero" });
-	} else if (number === digits) {
+	} else if (hasPlus) {
+		return `+${formatE164(digits)}`;
+	} else {
 		report.notices.push({ field, code: "phoneWithoutCountryCode" });
+		if (EXIT_CODE_WITH_TRUNK_PREFIX.test(text)) return `00${formatE164(digits.slice(2))}`;
 	}
 	return number;
 }
 
-const schema = z.object({ number: z.string() });
-
-export type PhonePayload = z.infer<typeof schema>;
-
-export const phoneDefinition: CardTypeDefinition<PhonePayload> = {
-	schema,
+export const phoneDefinition: CardTypeDefinition<"phone"> = {
 	emptyInput: { number: "" },
 	normalize: ({ number }, report) => ({ number: normalizePhoneNumber(number, "number", report) }),
 	encode: ({ number }) => `tel:${number}`,
 	summarize: ({ number }) => number,
+	suggestName: ({ number }) => number,
+	listValues: ({ number }) => [{ label: "phone", value: number }],
 };

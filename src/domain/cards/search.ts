@@ -1,5 +1,7 @@
-import type { Card } from "./card";
-import { summarizePayload } from "./payload";
+import { removeDiacritics } from "../text";
+import type { Card } from "./cardSchema";
+import { listCardValues } from "./description";
+import { removePasswords } from "./secrets";
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_EQUIVALENTS: Record<string, string> = {
@@ -14,31 +16,57 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
 	"’": "'",
 };
 
+/** A digit and the space or dash that separates it from the next one. */
+const DIGIT_GROUPING = /(\d)[ -](?=\d)/g;
+
 function normalizeSearchText(text: string): string {
-	return text
-		.normalize("NFKD")
+	return removeDiacritics(text)
 		.toLowerCase()
-		.replace(/[\u0300-\u036F]/g, "")
 		.replace(/[ßæœøłđıς’]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter);
 }
 
-/** Cards are immutable, so an entry stays valid for as long as its card exists. */
-const searchTextCache = new WeakMap<Card, string>();
-
-function getSearchText(card: Card): string {
-	const searchText =
-		searchTextCache.get(card) ??
-		normalizeSearchText(`${card.name} ${summarizePayload(card.type, card.payload)}`);
-	searchTextCache.set(card, searchText);
-	return searchText;
+/** Each value as it is stored, and without the grouping that a typed number may lack. */
+function listSearchableValues(card: Card): string[] {
+	const values = listCardValues(card).flatMap(({ value, isSecret }) => (isSecret ? [] : [value]));
+	if (card.type === "barcode") values.push(card.payload.value);
+	if (card.type === "payment" && values.length === 0) values.push(card.payload.content);
+	return values
+		.map(removePasswords)
+		.flatMap((value) => [value, value.replace(DIGIT_GROUPING, "$1")]);
 }
 
-/** Returns the cards whose name or summary contains every word of `query`. */
+type SearchEntry = { name: string; text: string };
+
+/** Cards are immutable, so an entry stays valid for as long as its card exists. */
+const searchEntryCache = new WeakMap<Card, SearchEntry>();
+
+function getSearchEntry(card: Card): SearchEntry {
+	const entry = searchEntryCache.get(card) ?? {
+		name: normalizeSearchText(card.name),
+		text: normalizeSearchText([card.name, ...new Set(listSearchableValues(card))].join(" ")),
+	};
+	searchEntryCache.set(card, entry);
+	return entry;
+}
+
+/**
+ * Returns the cards that contain every word of `query` outside their passwords and PINs. Those
+ * whose name starts with it come first, then those whose name contains it.
+ */
 export function searchCards(cards: Card[], query: string): Card[] {
 	const words = [...new Set(normalizeSearchText(query).split(/\s+/))].filter(Boolean);
-	if (words.length === 0) return cards;
-	return cards.filter((card) => {
-		const searchText = getSearchText(card);
-		return words.every((word) => searchText.includes(word));
-	});
+	const [firstWord] = words;
+	if (firstWord === undefined) return cards;
+	const containsQuery = (text: string) =>
+		words.every((word) => text.includes(word) || text.includes(word.replace(DIGIT_GROUPING, "$1")));
+
+	const prefixMatches: Card[] = [];
+	const nameMatches: Card[] = [];
+	const otherMatches: Card[] = [];
+	for (const card of cards) {
+		const { name, text } = getSearchEntry(card);
+		if (containsQuery(name)) (name.startsWith(firstWord) ? prefixMatches : nameMatches).push(card);
+		else if (containsQuery(text)) otherMatches.push(card);
+	}
+	return [...prefixMatches, ...nameMatches, ...otherMatches];
 }

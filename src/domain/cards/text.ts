@@ -1,15 +1,11 @@
-import { z } from "zod";
+import { parseWifi } from "../scanning/parseWifi";
 import type { CardTypeDefinition } from "./definition";
 import { checkRequiredText } from "./validation";
+import { wifiDefinition } from "./wifi";
 
 export const MAX_TEXT_LENGTH = 1000;
 
-const schema = z.object({ text: z.string() });
-
-export type TextPayload = z.infer<typeof schema>;
-
-export const textDefinition: CardTypeDefinition<TextPayload> = {
-	schema,
+export const textDefinition: CardTypeDefinition<"text"> = {
 	emptyInput: { text: "" },
 	normalize(input, report) {
 		checkRequiredText(report, input.text, {
@@ -21,4 +17,9 @@ export const textDefinition: CardTypeDefinition<TextPayload> = {
 	},
 	encode: ({ text }) => text,
 	summarize: ({ text }) => text,
+	listValues({ text }) {
+		// A pasted WiFi string is read out as a network and a password, without its escapes.
+		const network = parseWifi(text);
+		return network ? wifiDefinition.listValues(network) : [{ label: "text", value: text }];
+	},
 };

@@ -1,26 +1,20 @@
-import { removeDigitGrouping } from "../text";
-import type { ValidationReport } from "./validation";
+import {
+	calculateCheckDigit,
+	calculateUpcECheckDigit,
+	hasValidCheckDigit,
+} from "../../symbols/checkDigit";
+import { removeDigitGrouping } from "../../text";
+import type { ValidationReport } from "../validation";
 
-const UPC_A_LENGTH = 12;
-const EAN_13_LENGTH = 13;
+/** With the check digit. */
+export const GTIN_LENGTHS = { EAN13: 13, UPCA: 12, EAN8: 8, UPCE: 8 };
 
-/** GS1 modulo 10: the weights alternate 3, 1 from the rightmost digit. */
-function calculateCheckDigit(digits: string): string {
-	const sum = [...digits]
-		.reverse()
-		.reduce((total, digit, index) => total + Number(digit) * (index % 2 === 0 ? 3 : 1), 0);
-	return String((10 - (sum % 10)) % 10);
-}
+export type GtinFormat = keyof typeof GTIN_LENGTHS;
 
-function isUpcA(digits: string): boolean {
-	return (
-		digits.length === UPC_A_LENGTH && digits.endsWith(calculateCheckDigit(digits.slice(0, -1)))
-	);
-}
-
-/** Returns an EAN or UPC number of `length` digits, adding the check digit if it is missing. */
-export function normalizeGtin(input: string, length: number, report: ValidationReport): string {
+/** Returns an EAN or UPC number, adding the check digit if it is missing. */
+export function normalizeGtin(format: GtinFormat, input: string, report: ValidationReport): string {
 	const field = "value";
+	const length = GTIN_LENGTHS[format];
 	const digits = removeDigitGrouping(input);
 	if (/\D/.test(digits)) {
 		report.errors.push({ field, code: "digitsOnly" });
@@ -33,12 +27,16 @@ export function normalizeGtin(input: string, length: number, report: ValidationR
 		return digits;
 	}
 	const dataDigits = digits.slice(0, length - 1);
-	const checkDigit = calculateCheckDigit(dataDigits);
-	if (digits.length === length && !digits.endsWith(checkDigit)) {
+	const checkDigit = (format === "UPCE" ? calculateUpcECheckDigit : calculateCheckDigit)(
+		dataDigits,
+	);
+	if (format === "UPCE" && !/^[01]/.test(digits)) {
+		report.errors.push({ field, code: "upcENumberSystem" });
+	} else if (digits.length === length && !digits.endsWith(checkDigit)) {
 		report.errors.push({ field, code: "checkDigit", params: { checkDigit } });
 	}
 	// One in ten EAN-13 prefixes is also a valid UPC-A, so only the user can tell them apart.
-	if (length === EAN_13_LENGTH && isUpcA(digits)) {
+	if (format === "EAN13" && digits.length === GTIN_LENGTHS.UPCA && hasValidCheckDigit(digits)) {
 		report.notices.push({ field, code: "looksLikeUpcA", suggestion: { format: "UPCA" } });
 	}
 	return dataDigits + checkDigit;
