@@ -1,5 +1,5 @@
-import { createMMKV } from "react-native-mmkv";
 import { useStore } from "zustand";
+import { createDeviceStorages } from "@/services/device/storage";
 import { DevButton, DevRow, DevSetting, DevText } from "./DevControls";
 import type { FakePhone } from "./fakePhone";
 import { SCANNER_MODES } from "./scanner.fake";
@@ -17,8 +17,8 @@ export function BrowserControls({ phone, closePanel }: { phone: FakePhone; close
 	}
 
 	function reinstallApp() {
-		createMMKV().clearAll();
-		devStore.setState({ foreground: "app", widgets: [], snapshotJson: null });
+		for (const storage of Object.values(createDeviceStorages())) storage.clearAll();
+		devStore.setState({ foreground: "app", widgets: [], snapshotJson: null, shortcuts: [] });
 		location.reload();
 	}
 

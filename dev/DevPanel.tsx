@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Pressable, ScrollView, StatusBar, StyleSheet, View } from "react-native";
-import { AD_MODES } from "./ad.fake";
-import { BILLING_MODES } from "./billing.fake";
 import { DevSetting, DevText } from "./DevControls";
-import type { DevStore } from "./devStore";
+import { AD_MODES, BILLING_MODES, type DevStore } from "./devStore";
 
 type DevPanelProps = {
 	devStore: DevStore;

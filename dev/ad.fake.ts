@@ -5,10 +5,6 @@ import type { AdSlot } from "@/services/adSlot";
 import { useColors } from "@/theme/ThemeContext";
 import type { DevStore } from "./devStore";
 
-export const AD_MODES = ["banner", "none", "offline", "slow", "refused", "throwing"] as const;
-
-export type AdMode = (typeof AD_MODES)[number];
-
 /** Longer than the app's timeout for an ad. */
 const SLOW_RESPONSE_DELAY_MS = 10_000;
 

@@ -1,10 +1,6 @@
 import { PRO_PRODUCT_ID } from "@/domain/entitlement/entitlement";
 import { type Billing, PurchaseCancelledError } from "@/services/billing";
-import type { DevStore } from "./devStore";
-
-export const BILLING_MODES = ["succeed", "slow", "fail", "cancel", "emptyRestore"] as const;
-
-export type BillingMode = (typeof BILLING_MODES)[number];
+import type { BillingMode, DevStore } from "./devStore";
 
 const RESPONSE_DELAY_MS = 200;
 

@@ -1,12 +1,16 @@
-import type { ConfigurationProps } from "@modules/code-widget";
+import type { ConfigurationProps, Shortcut } from "@modules/code-widget";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { WidgetSize } from "@/domain/widgets/widgetSize";
 import type { KeyValueStorage } from "@/services/appServices";
-import type { AdMode } from "./ad.fake";
-import type { BillingMode } from "./billing.fake";
 import type { ScannerMode } from "./scanner.fake";
 
 const STORAGE_KEY = "state";
+
+export const BILLING_MODES = ["succeed", "slow", "fail", "cancel", "emptyRestore"] as const;
+export const AD_MODES = ["banner", "none", "offline", "slow", "refused", "throwing"] as const;
+
+export type BillingMode = (typeof BILLING_MODES)[number];
+type AdMode = (typeof AD_MODES)[number];
 
 /** The simulated phone and store account. It outlives the app's process and its data. */
 const DEFAULT_STATE = {
@@ -22,6 +26,7 @@ const DEFAULT_STATE = {
 	widgets: [] as { widgetId: number; size: WidgetSize }[],
 	nextWidgetId: 1,
 	snapshotJson: null as string | null,
+	shortcuts: [] as Shortcut[],
 };
 
 /** State that ends with the app's process. */

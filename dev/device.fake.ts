@@ -6,11 +6,18 @@ export function createFallibleStorage(
 	storage: KeyValueStorage,
 	devStore: DevStore,
 ): KeyValueStorage {
+	function throwIfDiskFull(): void {
+		if (devStore.getState().isDiskFull) throw new Error("isDiskFull is true");
+	}
 	return {
 		getString: (key) => storage.getString(key),
 		set(key, value) {
-			if (devStore.getState().isDiskFull) throw new Error("isDiskFull is true");
+			throwIfDiskFull();
 			storage.set(key, value);
+		},
+		remove(key) {
+			throwIfDiskFull();
+			storage.remove(key);
 		},
 	};
 }
@@ -45,7 +52,7 @@ export type FakeSystem = System & { pressBack(): void };
 
 export function createFakeSystem(
 	devStore: DevStore,
-	platform: Pick<System, "getLanguageCodes" | "createUuid">,
+	platform: Pick<System, "getLanguageCodes" | "getRegionCode" | "createUuid">,
 ): FakeSystem {
 	let backHandlers: (() => boolean)[] = [];
 	const showLauncher = () => devStore.setState({ foreground: "launcher" });

@@ -12,18 +12,19 @@ import { createFakeLauncher } from "./launcher.fake";
 import { createFakeScanner } from "./scanner.fake";
 
 /** What a browser and Jest each provide in their own way. */
-type Platform = Pick<AppServices, "storage" | "files" | "clipboard"> &
-	Pick<System, "getLanguageCodes" | "createUuid">;
+type Platform = Pick<AppServices, "storage" | "replicaStorage" | "files" | "clipboard"> &
+	Pick<System, "getLanguageCodes" | "getRegionCode" | "createUuid">;
 
 export type FakePhone = ReturnType<typeof createFakePhone>;
 
 /** Every service as a fake, with the controls that a user has outside the app. */
 export function createFakePhone(devStore: DevStore, platform: Platform) {
-	const { storage, files, clipboard, ...systemPlatform } = platform;
+	const { storage, replicaStorage, files, clipboard, ...systemPlatform } = platform;
 	const launcher = createFakeLauncher(devStore);
 	const system = createFakeSystem(devStore, systemPlatform);
 	const services: AppServices = {
 		storage: createFallibleStorage(storage, devStore),
+		replicaStorage: createFallibleStorage(replicaStorage, devStore),
 		widgetHost: launcher.host,
 		brightness: createFakeBrightness(devStore),
 		sharing: createFakeSharing(devStore),

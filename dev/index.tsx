@@ -4,6 +4,7 @@ import { MainRoot } from "@/app/MainRoot";
 import { registerRoots } from "@/app/registerRoots";
 import { deviceClipboard } from "@/services/device/clipboard";
 import { createDeviceServices } from "@/services/device/deviceServices";
+import { createDeviceStorages } from "@/services/device/storage";
 import { deviceSystem } from "@/services/device/system";
 import { createFakeAdSlot } from "./ad.fake";
 import { BrowserRoot } from "./BrowserRoot";
@@ -17,10 +18,11 @@ const devStore = createDevStore(createMMKV({ id: "dev" }));
 
 function startInBrowser(): void {
 	const phone = createFakePhone(devStore, {
-		storage: createMMKV(),
+		...createDeviceStorages(),
 		files: browserFiles,
 		clipboard: deviceClipboard,
 		getLanguageCodes: deviceSystem.getLanguageCodes,
+		getRegionCode: deviceSystem.getRegionCode,
 		createUuid: deviceSystem.createUuid,
 	});
 	registerRoots(phone.services, ({ runtime }) => <BrowserRoot runtime={runtime} phone={phone} />);

@@ -1,17 +1,16 @@
 import { loadCodeWidgetModule } from "@modules/code-widget";
-import { createMMKV } from "react-native-mmkv";
 import { emptyAdSlot } from "../adSlot";
 import type { AppServices } from "../appServices";
 import { unavailableBilling } from "../billing";
 import { createDeviceBrightness } from "./brightness";
 import { deviceClipboard } from "./clipboard";
 import { deviceSharing } from "./sharing";
+import { createDeviceStorages } from "./storage";
 import { deviceSystem } from "./system";
 
 export function createDeviceServices(): AppServices {
 	return {
-		// By default, MMKV discards its whole file after a checksum error.
-		storage: createMMKV({ id: "mmkv.default", recoveryStrategy: "recover-on-error" }),
+		...createDeviceStorages(),
 		widgetHost: loadCodeWidgetModule(),
 		brightness: createDeviceBrightness(),
 		sharing: deviceSharing,

@@ -28,6 +28,7 @@ export const deviceSystem: System = {
 		return () => subscription.remove();
 	},
 	getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+	getRegionCode: () => getLocales()[0].regionCode,
 	applyTheme(appearance, backgroundColor) {
 		Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
 		ignoreRejection(setBackgroundColorAsync(backgroundColor));
