@@ -1,10 +1,19 @@
 import { useStore } from "zustand";
 import { createDeviceStorages } from "@/services/device/storage";
 import { DevButton, DevRow, DevSetting, DevText } from "./DevControls";
+import { SCANNER_MODES } from "./devStore";
 import type { FakePhone } from "./fakePhone";
-import { SCANNER_MODES } from "./scanner.fake";
+import { chooseFile } from "./files.fake";
 
-const BOOLEANS = [false, true];
+const SHARED_LINK = "https://example.com/menu";
+
+const SWITCHES = [
+	["Launcher can pin", "isPinSupported"],
+	["Disk full", "isDiskFull"],
+	["Widget host fails", "isWidgetHostFailing"],
+	["Sharing fails", "isSharingFailing"],
+	["File picker fails", "isFilePickerFailing"],
+] as const;
 
 export function BrowserControls({ phone, closePanel }: { phone: FakePhone; closePanel(): void }) {
 	const { devStore } = phone;
@@ -22,11 +31,18 @@ export function BrowserControls({ phone, closePanel }: { phone: FakePhone; close
 		location.reload();
 	}
 
+	async function shareChosenFile() {
+		const file = await chooseFile();
+		if (file) phone.shareFile(file);
+	}
+
 	const actions = {
 		"Press Back": phone.pressBack,
 		"Press Home": () => devStore.setState({ foreground: "launcher" }),
 		"End process": endProcess,
 		Reinstall: reinstallApp,
+		"Share a link": () => phone.shareText(SHARED_LINK),
+		"Share a file": shareChosenFile,
 	};
 
 	return (
@@ -50,25 +66,15 @@ export function BrowserControls({ phone, closePanel }: { phone: FakePhone; close
 				stateKey="scannerMode"
 				options={SCANNER_MODES}
 			/>
-			<DevSetting
-				devStore={devStore}
-				label="Launcher can pin"
-				stateKey="isPinSupported"
-				options={BOOLEANS}
-			/>
-			<DevSetting devStore={devStore} label="Disk full" stateKey="isDiskFull" options={BOOLEANS} />
-			<DevSetting
-				devStore={devStore}
-				label="Widget host fails"
-				stateKey="isWidgetHostFailing"
-				options={BOOLEANS}
-			/>
-			<DevSetting
-				devStore={devStore}
-				label="Sharing fails"
-				stateKey="isSharingFailing"
-				options={BOOLEANS}
-			/>
+			{SWITCHES.map(([label, stateKey]) => (
+				<DevSetting
+					key={stateKey}
+					devStore={devStore}
+					label={label}
+					stateKey={stateKey}
+					options={[false, true]}
+				/>
+			))}
 		</>
 	);
 }

@@ -13,6 +13,7 @@ import type { AppRuntime } from "@/app/runtime";
 import { BrowserControls } from "./BrowserControls";
 import { DevPanel } from "./DevPanel";
 import { FakeHomeScreen } from "./FakeHomeScreen";
+import { FakePrintDialog } from "./FakePrintDialog";
 import { FakeShareSheet } from "./FakeShareSheet";
 import type { FakePhone } from "./fakePhone";
 
@@ -53,6 +54,7 @@ export function BrowserRoot({ runtime, phone }: { runtime: AppRuntime; phone: Fa
 				</AppProviders>
 			)}
 			<FakeShareSheet devStore={phone.devStore} />
+			<FakePrintDialog devStore={phone.devStore} />
 			<DevPanel
 				devStore={phone.devStore}
 				renderControls={(closePanel) => <BrowserControls phone={phone} closePanel={closePanel} />}

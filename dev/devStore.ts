@@ -2,14 +2,31 @@ import type { ConfigurationProps, Shortcut } from "@modules/code-widget";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { WidgetSize } from "@/domain/widgets/widgetSize";
 import type { KeyValueStorage } from "@/services/appServices";
-import type { ScannerMode } from "./scanner.fake";
 
 const STORAGE_KEY = "state";
 
 export const BILLING_MODES = ["succeed", "slow", "fail", "cancel", "emptyRestore"] as const;
 export const AD_MODES = ["banner", "none", "offline", "slow", "refused", "throwing"] as const;
+export const SCANNER_MODES = [
+	"wifi",
+	"barcode",
+	"saeWifi",
+	"ticket",
+	"gs1",
+	"codabar",
+	"several",
+	"noCode",
+	"unsupported",
+	"tooLong",
+	"denied",
+	"cancelled",
+	"unavailable",
+	"throwing",
+	"image",
+] as const;
 
 export type BillingMode = (typeof BILLING_MODES)[number];
+export type ScannerMode = (typeof SCANNER_MODES)[number];
 type AdMode = (typeof AD_MODES)[number];
 
 /** The simulated phone and store account. It outlives the app's process and its data. */
@@ -22,6 +39,8 @@ const DEFAULT_STATE = {
 	isDiskFull: false,
 	isWidgetHostFailing: false,
 	isSharingFailing: false,
+	isFilePickerFailing: false,
+	isClipboardSensitive: false,
 	foreground: "app" as "app" | "launcher" | "configuration",
 	widgets: [] as { widgetId: number; size: WidgetSize }[],
 	nextWidgetId: 1,
@@ -34,6 +53,7 @@ const TRANSIENT_STATE = {
 	configuration: null as (ConfigurationProps & { isPlacement: boolean }) | null,
 	brightnessHolderCount: 0,
 	sharedImage: null as { fileName: string; base64: string; close(): void } | null,
+	printedHtml: null as string | null,
 };
 
 export type DevState = typeof DEFAULT_STATE & typeof TRANSIENT_STATE;

@@ -1,4 +1,12 @@
-import type { Brightness, KeyValueStorage, Sharing, System } from "@/services/appServices";
+import type {
+	Brightness,
+	IncomingShare,
+	IncomingShares,
+	KeyValueStorage,
+	Printer,
+	Sharing,
+	System,
+} from "@/services/appServices";
 import type { DevStore } from "./devStore";
 
 /** Fails every write while the development panel's "Disk full" is on. */
@@ -45,6 +53,34 @@ export function createFakeSharing(devStore: DevStore): Sharing {
 			devStore.setState({ sharedImage: null });
 		},
 		deleteSharedFiles: async () => devStore.setState({ sharedImage: null }),
+	};
+}
+
+/** Like Android's, it resolves as soon as the dialog is open. */
+export function createFakePrinter(devStore: DevStore): Printer {
+	return { printHtml: async (printedHtml) => devStore.setState({ printedHtml }) };
+}
+
+type FakeIncomingShares = IncomingShares & { deliverShare(share: IncomingShare): void };
+
+export function createFakeIncomingShares(devStore: DevStore): FakeIncomingShares {
+	const listeners = new Set<() => void>();
+	let pendingShare: IncomingShare | null = null;
+	return {
+		deliverShare(share) {
+			pendingShare = share;
+			for (const listener of listeners) listener();
+			devStore.setState({ foreground: "app" });
+		},
+		consumeShare() {
+			const share = pendingShare;
+			pendingShare = null;
+			return share;
+		},
+		subscribe(listener) {
+			listeners.add(listener);
+			return () => listeners.delete(listener);
+		},
 	};
 }
 

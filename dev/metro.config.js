@@ -5,6 +5,7 @@ const releaseConfig = require("../metro.config");
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, "..")];
+config.resolver.assetExts.push("wasm");
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;

@@ -1,45 +1,54 @@
 import { Pressable, StyleSheet } from "react-native";
+import { decodeLatin1 } from "@/domain/bytes";
 import type { ScannedCode } from "@/domain/scanning/scannedCode";
-import type { CameraPreviewProps, Scanner } from "@/services/appServices";
+import type { CameraPreviewProps, Files, IncomingFile, Scanner } from "@/services/appServices";
+import { CODES_BY_MODE } from "./cannedCodes";
 import type { DevStore } from "./devStore";
 
-const WIFI_CODE: ScannedCode = { format: "QR", text: "WIFI:S:Corner Cafe;T:WPA;P:flat-white-9;;" };
-const BARCODE: ScannedCode = { format: "CODE39", text: "GYM-4471" };
+export type ImageDecoder = (image: Uint8Array) => Promise<ScannedCode[]>;
 
-/** What the camera or the photo shows in each mode. */
-const CODES_BY_MODE = {
-	wifi: [WIFI_CODE],
-	barcode: [BARCODE],
-	saeWifi: [{ format: "QR", text: "WIFI:T:SAE;S:Loft;P:top-floor-7;;" }],
-	several: [WIFI_CODE, BARCODE, { format: "QR", text: "https://example.com/menu" }],
-	noCode: [],
-	unsupported: [{ format: "AZTEC", text: "TICKET-1" }],
-	tooLong: [{ format: "QR", text: "long ".repeat(300) }],
-	binary: [{ format: "QR", text: "\u0000\u0001\uFFFD" }],
-	gs1: [{ format: "CODE128", text: "]C10104123456789010" }],
-	denied: [WIFI_CODE],
-	cancelled: [],
-	unavailable: [],
-	/** The camera preview throws, which shows the error boundary. */
-	throwing: [],
-} satisfies Record<string, ScannedCode[]>;
+/** The app accepts a linear code after this many identical reads. */
+const FRAMES_PER_TAP = 3;
 
-export type ScannerMode = keyof typeof CODES_BY_MODE;
+const PDF_PAGE_DELAY_MS = 100;
 
-export const SCANNER_MODES = Object.keys(CODES_BY_MODE) as ScannerMode[];
-
-export function createFakeScanner(devStore: DevStore): Scanner {
+/** Without `decodeImage`, an image holds the mode's canned codes, as a PDF always does. */
+export function createFakeScanner(
+	devStore: DevStore,
+	files: Files,
+	decodeImage?: ImageDecoder,
+): Scanner {
 	const getMode = () => devStore.getState().scannerMode;
 	const hasCameraPermission = async () => getMode() !== "denied";
+
+	function throwIfUnavailable(): void {
+		if (getMode() === "unavailable") throw new Error("scannerMode is unavailable");
+	}
+
+	async function scanImage(file: IncomingFile): Promise<ScannedCode[]> {
+		throwIfUnavailable();
+		return decodeImage ? decodeImage(await file.readBytes()) : CODES_BY_MODE[getMode()];
+	}
+
+	async function scanPhoto(): Promise<ScannedCode[] | null> {
+		throwIfUnavailable();
+		if (getMode() === "cancelled") return null;
+		if (getMode() !== "image") return CODES_BY_MODE[getMode()];
+		const file = await files.pickFile();
+		return file && scanImage(file).finally(() => file.release());
+	}
 
 	/** A tap on the preview stands in for pointing the camera at the code. */
 	function CameraPreview({ isTorchOn, onScan, onError }: CameraPreviewProps) {
 		if (getMode() === "throwing") throw new Error("scannerMode is throwing");
+		function emitFrames(codes: ScannedCode[] | null): void {
+			for (let index = 0; index < FRAMES_PER_TAP; index++) onScan(codes ?? []);
+		}
 		return (
 			<Pressable
 				role="button"
 				aria-label={isTorchOn ? "Fake camera, lit" : "Fake camera"}
-				onPress={() => (getMode() === "unavailable" ? onError() : onScan(CODES_BY_MODE[getMode()]))}
+				onPress={() => scanPhoto().then(emitFrames, onError)}
 				style={[StyleSheet.absoluteFill, { backgroundColor: isTorchOn ? "#55585C" : "#26282B" }]}
 			/>
 		);
@@ -49,9 +58,21 @@ export function createFakeScanner(devStore: DevStore): Scanner {
 		CameraPreview,
 		hasCameraPermission,
 		requestCameraPermission: hasCameraPermission,
-		async scanPhoto() {
-			if (getMode() === "unavailable") throw new Error("scannerMode is unavailable");
-			return getMode() === "cancelled" ? null : CODES_BY_MODE[getMode()];
+		scanPhoto,
+		scanImage,
+		async scanPdf(file, { maxPageCount, signal, onProgress }) {
+			throwIfUnavailable();
+			const content = decodeLatin1(await file.readBytes());
+			if (content.includes("/Encrypt")) return { failure: "encryptedPdf" };
+			// Page objects inside a compressed stream are not visible, and count as one page.
+			const pageCount = content.match(/\/Type\s*\/Page\b/g)?.length ?? 1;
+			if (pageCount > maxPageCount) return { failure: "tooManyPages" };
+			onProgress(0, pageCount);
+			for (let pageIndex = 0; pageIndex < pageCount && !signal.aborted; pageIndex++) {
+				await new Promise((resolve) => setTimeout(resolve, PDF_PAGE_DELAY_MS));
+				onProgress(pageIndex + 1, pageCount);
+			}
+			return { codes: CODES_BY_MODE[getMode()] };
 		},
 	};
 }
