@@ -1,33 +1,13 @@
-import { Directory, File } from "expo-file-system";
+import { loadDocumentsModule } from "@modules/documents";
 import type { Files } from "../appServices";
+import { copyIncomingFile } from "./temporaryFiles";
 
-async function pickDirectory(): Promise<Directory | null> {
-	try {
-		return await Directory.pickDirectoryAsync();
-	} catch (error) {
-		if ((error as { code?: string }).code === "ERR_PICKER_CANCELLED") return null;
-		throw error;
-	}
-}
-
+/** expo-file-system's pickers cannot save to Downloads, and report every error as a cancellation. */
 export const deviceFiles: Files = {
-	async saveJson(fileName, text) {
-		const directory = await pickDirectory();
-		if (!directory) return false;
-		// Android adds a suffix to an existing name, so an earlier backup is never overwritten.
-		const file = directory.createFile(fileName, "application/json");
-		try {
-			file.write(text);
-		} catch (error) {
-			// A partial file would pass for a backup.
-			file.delete();
-			throw error;
-		}
-		return true;
-	},
+	saveText: (fileName, mimeType, text) => loadDocumentsModule().saveText(fileName, mimeType, text),
 	async pickFile() {
-		// No MIME filter: messaging apps and older Android versions mislabel JSON files.
-		const { result: file } = await File.pickFileAsync();
-		return file && { byteCount: file.size, readText: () => file.text() };
+		// No MIME filter: messaging apps and older Android versions mislabel JSON files and passes.
+		const contentUri = await loadDocumentsModule().pickDocument("*/*");
+		return contentUri ? copyIncomingFile(contentUri) : null;
 	},
 };

@@ -6,10 +6,10 @@ import { Appearance, AppState, BackHandler, Linking } from "react-native";
 import type { HapticEffect, System } from "../appServices";
 
 /** These constants exist from API 24, and need no VIBRATE permission. */
-const HAPTIC_CONSTANTS: Record<HapticEffect, AndroidHaptics> = {
-	confirm: AndroidHaptics.Context_Click,
-	longPress: AndroidHaptics.Long_Press,
-	tick: AndroidHaptics.Clock_Tick,
+const HAPTIC_NAMES: Record<HapticEffect, keyof typeof AndroidHaptics> = {
+	confirm: "Context_Click",
+	longPress: "Long_Press",
+	tick: "Clock_Tick",
 };
 
 /** For cosmetic calls, which reject when there is no Activity. */
@@ -34,6 +34,7 @@ export const deviceSystem: System = {
 		ignoreRejection(setBackgroundColorAsync(backgroundColor));
 	},
 	openAppSettings: () => ignoreRejection(Linking.openSettings()),
-	playHaptic: (effect) => ignoreRejection(performAndroidHapticsAsync(HAPTIC_CONSTANTS[effect])),
-	createUuid: randomUUID,
+	playHaptic: (effect) =>
+		ignoreRejection(performAndroidHapticsAsync(AndroidHaptics[HAPTIC_NAMES[effect]])),
+	createUuid: () => randomUUID(),
 };
