@@ -12,14 +12,17 @@ module.exports = ({ config }) => {
 		const variantNames = Object.keys(VARIANTS).join(", ");
 		throw new Error(`APP_VARIANT must be one of ${variantNames}, received ${variantName}`);
 	}
+	const isDevelopment = variantName === "development";
 	return {
 		...config,
 		name: variant.name,
 		android: { ...config.android, package: config.android.package + variant.packageSuffix },
-		// Only the development client needs a URL scheme.
 		plugins: [
 			...config.plugins,
-			["expo-dev-client", { addGeneratedScheme: variantName === "development" }],
+			// Only the development client needs a URL scheme.
+			["expo-dev-client", { addGeneratedScheme: isDevelopment }],
+			// Only emulators need the x86 libraries.
+			...(isDevelopment ? [] : ["./plugins/withArmArchitectures"]),
 		],
 	};
 };
