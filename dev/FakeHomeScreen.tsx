@@ -7,9 +7,9 @@ import { DevButton, DevRow } from "./DevControls";
 import type { FakePhone } from "./fakePhone";
 import { findWidgetEntry } from "./launcher.fake";
 
-/** Draws the snapshot, and nothing else, with the app's own widget preview. */
+/** Draws the snapshot with the app's own widget preview, and lists the app shortcuts. */
 export function FakeHomeScreen({ phone: { devStore, launcher } }: { phone: FakePhone }) {
-	const { widgets, snapshotJson } = useStore(devStore);
+	const { widgets, snapshotJson, shortcuts } = useStore(devStore);
 	return (
 		<View style={styles.screen}>
 			<Wallpaper />
@@ -41,6 +41,21 @@ export function FakeHomeScreen({ phone: { devStore, launcher } }: { phone: FakeP
 					</View>
 				))}
 			</ScrollView>
+			<DevRow>
+				{shortcuts.map(({ cardId, name }) => (
+					<DevButton
+						key={cardId}
+						label={name}
+						accessibilityLabel={`Shortcut ${name}`}
+						onPress={() => launcher.tapShortcut({ kind: "card", cardId })}
+					/>
+				))}
+				<DevButton
+					label="Scan a code"
+					accessibilityLabel="Shortcut Scan a code"
+					onPress={() => launcher.tapShortcut({ kind: "scan" })}
+				/>
+			</DevRow>
 			<DevRow>
 				<DevButton
 					label="Open Codetile"

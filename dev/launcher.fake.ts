@@ -1,8 +1,10 @@
-import type { CodeWidgetEvents } from "@modules/code-widget";
+import type { CodeWidgetEvents, LaunchRequest, Shortcut } from "@modules/code-widget";
 import type { WidgetEntry, WidgetSnapshot } from "@/domain/widgets/snapshot";
 import type { WidgetSize } from "@/domain/widgets/widgetSize";
 import type { WidgetHost } from "@/services/appServices";
 import type { DevStore } from "./devStore";
+
+type PinnedShortcut = Shortcut & { isEnabled: boolean };
 
 export function findWidgetEntry(
 	snapshotJson: string | null,
@@ -20,9 +22,10 @@ export function createFakeLauncher(devStore: DevStore) {
 		listener(event: { widgetId: number }): void;
 	}>();
 	let sessionCount = 0;
-	let launchCardId: string | null = null;
+	let launchRequest: LaunchRequest | null = null;
+	let pinnedShortcuts: PinnedShortcut[] = [];
 
-	function emitEvent(name: keyof CodeWidgetEvents, widgetId: number): void {
+	function emitEvent(name: keyof CodeWidgetEvents, widgetId = 0): void {
 		for (const entry of listeners) if (entry.name === name) entry.listener({ widgetId });
 	}
 
@@ -45,15 +48,20 @@ export function createFakeLauncher(devStore: DevStore) {
 		});
 	}
 
+	function launchApp(request: LaunchRequest): void {
+		launchRequest = request;
+		emitEvent("onLaunchRequest");
+		setState({ foreground: "app" });
+	}
+
 	function tapWidget(widgetId: number, size: WidgetSize): void {
 		const code = findWidgetEntry(getState().snapshotJson, widgetId)?.code;
-		if (!code) {
-			openConfiguration(widgetId, size);
-			return;
-		}
-		launchCardId = code.cardId;
-		emitEvent("onLaunchRequest", widgetId);
-		setState({ foreground: "app" });
+		if (code) launchApp({ kind: "card", cardId: code.cardId });
+		else openConfiguration(widgetId, size);
+	}
+
+	function pinShortcut(shortcut: Shortcut): void {
+		pinnedShortcuts = [...pinnedShortcuts, { ...shortcut, isEnabled: true }];
 	}
 
 	function throwIfFailing(): void {
@@ -83,9 +91,21 @@ export function createFakeLauncher(devStore: DevStore) {
 			);
 		},
 		consumeLaunchRequest() {
-			const cardId = launchCardId;
-			launchCardId = null;
-			return cardId;
+			const request = launchRequest;
+			launchRequest = null;
+			return request;
+		},
+		async setShortcuts(shortcuts) {
+			throwIfFailing();
+			setState({ shortcuts });
+		},
+		getPinnedShortcutCardIds: async () => pinnedShortcuts.map(({ cardId }) => cardId),
+		async updatePinnedShortcuts(shortcuts) {
+			throwIfFailing();
+			pinnedShortcuts = pinnedShortcuts.map((pinned) => {
+				const shortcut = shortcuts.find(({ cardId }) => cardId === pinned.cardId);
+				return { ...pinned, ...shortcut, isEnabled: shortcut !== undefined };
+			});
 		},
 		moveTaskToBack: async () => setState({ foreground: "launcher" }),
 		isPinSupported: () => getState().isPinSupported,
@@ -107,5 +127,8 @@ export function createFakeLauncher(devStore: DevStore) {
 		openConfiguration,
 		tapWidget,
 		removeWidget,
+		tapShortcut: launchApp,
+		pinShortcut,
+		getPinnedShortcuts: () => pinnedShortcuts,
 	};
 }

@@ -1,21 +1,39 @@
-import { readFileSync } from "node:fs";
-import { layOutSymbol } from "./symbolLayout";
+import { addGeometry } from "./symbol";
+import { layOutSymbol, layOutWholePixels } from "./symbolLayout";
 
-const vectors = readFileSync(`${__dirname}/symbolLayout.vectors.csv`, "utf8")
-	.trim()
-	.split(/\r?\n/)
-	.slice(1);
+// With their quiet zones, these are 37, 117 and 107 modules wide.
+const SYMBOLS = {
+	QR: addGeometry("QR", { rowCount: 29, columnCount: 29, runs: "" }),
+	EAN13: addGeometry("EAN13", { rowCount: 1, columnCount: 95, runs: "" }),
+	PDF417: addGeometry("PDF417", { rowCount: 8, columnCount: 103, runs: "" }),
+};
 
-it.each(vectors)("lays out the vector %s", (vector) => {
-	const [columnCount, quietZoneLeft, quietZoneRight, width, moduleSize, offset] = vector
-		.split(",")
-		.map(Number);
+it.each([
+	["QR", 75, 75 / 37],
+	["EAN13", 293, 293 / 117],
+	["PDF417", 268, 268 / 107],
+])("gives %s fractional modules in %i px", (format, width, moduleSize) => {
+	const symbol = SYMBOLS[format];
 
-	const layout = layOutSymbol({ columnCount, quietZoneLeft, quietZoneRight }, width);
+	expect(layOutSymbol(symbol, width)).toEqual({
+		moduleSize,
+		offset: symbol.quietZoneX * moduleSize,
+	});
+});
 
-	expect(layout).toEqual(
-		moduleSize
-			? { moduleSize: expect.closeTo(moduleSize, 4), offset: expect.closeTo(offset, 4) }
-			: null,
-	);
+it.each([
+	["QR", 73, 1, 22],
+	["EAN13", 292, 2, 51],
+	["EAN13", 117, 1, 11],
+	["PDF417", 267, 2, 30],
+])("centres %s on whole pixels in %i px", (format, width, moduleSize, offset) => {
+	expect(layOutSymbol(SYMBOLS[format], width)).toEqual({ moduleSize, offset });
+});
+
+it.each([36, 0])("draws no QR code in %i px", (width) => {
+	expect(layOutSymbol(SYMBOLS.QR, width)).toBeNull();
+});
+
+it("keeps whole pixels at any width when asked to", () => {
+	expect(layOutWholePixels(SYMBOLS.EAN13, 1024)).toEqual({ moduleSize: 8, offset: 132 });
 });

@@ -1,11 +1,108 @@
-import { createSymbol } from "../symbols/createSymbol";
-import { getScannableSizes } from "./widgetSize";
+import fc from "fast-check";
+import { PROPERTY_OPTIONS } from "@/test/arbitraries";
+import { createTestCard, SAMPLE_CONTENTS } from "@/test/fixtures";
+import { addGeometry } from "../symbols/symbol";
+import {
+	getNominalDimensions,
+	getScannableSizes,
+	isScannableAt,
+	listWidgetSizes,
+} from "./widgetSize";
+
+/** Android's densities are whole dpi divided by 160. These are all from 1.5 to 3.5. */
+const DPI_VALUES = Array.from({ length: 321 }, (_, index) => 240 + index);
+
+const createText = (text) => ({ type: "text", payload: { text } });
+const getSymbol = (content) => createTestCard(content).symbol;
+const createBlankSymbol = (format, rowCount, columnCount) =>
+	addGeometry(format, { rowCount, columnCount, runs: "" });
+
+const listFailingDpiValues = (symbol, dimensions, cornerRadius) =>
+	DPI_VALUES.filter(
+		(dpi) => !isScannableAt(symbol, dimensions, { density: dpi / 160, fontScale: 1, cornerRadius }),
+	);
 
 it.each([
-	["a version 1 QR code", "QR", "Hello", ["1x1", "2x2", "3x3"]],
-	["a short WiFi code", "QR", "WIFI:T:WPA;S:Cafe;P:pa\\;ss;H:false;;", ["2x2", "3x3"]],
-	["1000 characters", "QR", "a".repeat(1000), []],
-	["an EAN-13", "EAN13", "4006381333931", ["3x3"]],
-])("lists the sizes at which %s scans", (_title, format, text, expectedSizes) => {
-	expect(getScannableSizes(createSymbol(format, text).symbol)).toEqual(expectedSizes);
+	["a small Data Matrix code", SAMPLE_CONTENTS.dataMatrix, ["1x1", "2x2", "3x3"]],
+	["a WiFi code", SAMPLE_CONTENTS.wifi, ["2x2", "3x3"]],
+	["1000 characters", createText("a".repeat(1000)), []],
+	["an EAN-13", SAMPLE_CONTENTS.ean13, ["4x1", "3x3"]],
+	["a short PDF417 code", SAMPLE_CONTENTS.pdf417, ["4x1", "3x3"]],
+])("lists the sizes at which %s scans on any screen", (_title, content, expectedSizes) => {
+	expect(getScannableSizes(getSymbol(content))).toEqual(expectedSizes);
+});
+
+it("promises more on a known screen", () => {
+	const screen = { density: 2.625, fontScale: 1 };
+
+	expect(getScannableSizes(getSymbol(createText("Hello")), screen)).toContain("1x1");
+});
+
+it.each([
+	["matrix", SAMPLE_CONTENTS.url, false],
+	["linear", SAMPLE_CONTENTS.ean13, true],
+	["stacked", SAMPLE_CONTENTS.pdf417, true],
+])("decides whether to offer 4x1 for a %s symbol", (_title, content, isOffered) => {
+	expect(listWidgetSizes(getSymbol(content)).includes("4x1")).toBe(isOffered);
+});
+
+it("counts the height that large text takes from a code", () => {
+	const symbol = getSymbol(SAMPLE_CONTENTS.wifi);
+	const isScannable = (fontScale) =>
+		isScannableAt(symbol, { width: 269, height: 117 }, { density: 3, fontScale });
+
+	expect([isScannable(1), isScannable(2)]).toEqual([true, false]);
+});
+
+describe("at 4x1", () => {
+	const dimensions = getNominalDimensions("4x1");
+
+	it.each([
+		SAMPLE_CONTENTS.ean13.payload,
+		SAMPLE_CONTENTS.upcA.payload,
+		SAMPLE_CONTENTS.code128.payload,
+		{ format: "CODE128", value: "634004024012345678" },
+	])("scans $format $value at every density", (payload) => {
+		expect(listFailingDpiValues(getSymbol({ type: "barcode", payload }), dimensions)).toEqual([]);
+	});
+
+	// There, 2 px are less than 1.3 dp, and 179 modules of 2.5 px are wider than the widget.
+	it.each([SAMPLE_CONTENTS.code39.payload, SAMPLE_CONTENTS.codabar.payload])(
+		"scans $format $value except from 247 to 259 dpi",
+		(payload) => {
+			expect(listFailingDpiValues(getSymbol({ type: "barcode", payload }), dimensions)).toEqual(
+				DPI_VALUES.filter((dpi) => dpi >= 247 && dpi <= 259),
+			);
+		},
+	);
+});
+
+describe("a promise without a screen", () => {
+	const length = fc.integer({ min: 40, max: 400 });
+	const cell = fc.oneof(
+		fc.constantFrom(...["1x1", "2x2", "4x1", "3x3"].map(getNominalDimensions)),
+		fc.record({ width: length, height: length }),
+	);
+
+	it.each([
+		["matrix", (count) => createBlankSymbol("AZTEC", count, count)],
+		["linear", (count) => createBlankSymbol("CODE128", 1, count)],
+		["stacked", (count, rowCount) => createBlankSymbol("PDF417", rowCount, count)],
+	])("holds at every density for the widest %s symbol that gets it", (_kind, createSymbol) => {
+		const rowCounts = fc.integer({ min: 3, max: 30 });
+		const cornerRadii = fc.constantFrom(0, 16, 24, 28);
+		const columnCounts = Array.from({ length: 300 }, (_, index) => 310 - index);
+
+		fc.assert(
+			fc.property(cell, rowCounts, cornerRadii, (dimensions, rowCount, cornerRadius) => {
+				const symbol = columnCounts
+					.map((columnCount) => createSymbol(columnCount, rowCount))
+					.find((candidate) => isScannableAt(candidate, dimensions));
+				fc.pre(symbol !== undefined);
+
+				expect(listFailingDpiValues(symbol, dimensions, cornerRadius)).toEqual([]);
+			}),
+			{ ...PROPERTY_OPTIONS, numRuns: 60 },
+		);
+	});
 });

@@ -1,36 +1,87 @@
-import { type CodeSymbol, isBarcode } from "../symbols/symbol";
-import { getMinScanWidth } from "../symbols/symbolLayout";
+import { FORMATS } from "../symbols/formats";
+import { type CodeSymbol, getModuleHeight, getModuleWidth } from "../symbols/symbol";
+import { layOutSymbol } from "../symbols/symbolLayout";
+import { layOutCode, type ScreenMetrics, type WidgetDimensions } from "./widgetLayout";
 
-export const WIDGET_SIZES = ["1x1", "2x2", "3x3"] as const;
+export type { ScreenMetrics, WidgetDimensions };
+
+/** Smallest first. */
+export const WIDGET_SIZES = ["1x1", "2x2", "4x1", "3x3"] as const;
 
 export type WidgetSize = (typeof WIDGET_SIZES)[number];
 
-/** Typical portrait widths in dp. Launchers differ. */
-const NOMINAL_WIDGET_WIDTHS: Record<WidgetSize, number> = {
-	"1x1": 57,
-	"2x2": 130,
-	"3x3": 210,
+/** The portrait cells of the example grid in Android's widget guide. Launchers differ. */
+const NOMINAL_DIMENSIONS: Record<WidgetSize, WidgetDimensions> = {
+	"1x1": { width: 57, height: 102 },
+	"2x2": { width: 130, height: 220 },
+	"4x1": { width: 276, height: 102 },
+	"3x3": { width: 203, height: 337 },
 };
 
-/** Below this edge length, in dp, a widget shows no text. */
-export const COMPACT_WIDGET_EDGE = 110;
-export const WIDGET_NAME_HEIGHT = 24;
+/**
+ * Of the densities from 1.5 to 3.5, this one needs the most space. It is the lowest at which a bar
+ * of 2 whole pixels is narrower than 1.3 dp, so bars must reach the fractional size of 2.5 px.
+ */
+const WORST_SCREEN: ScreenMetrics = { density: 2 / 1.3 + 1e-9, fontScale: 1 };
 
-/** In dp. */
-export type WidgetDimensions = { width: number; height: number };
+/** The most pixels that rounding the cell, the label and two margins takes from a symbol's edge. */
+const MAX_ROUNDING_LOSS = 4;
 
 export function getNominalDimensions(size: WidgetSize): WidgetDimensions {
-	const width = NOMINAL_WIDGET_WIDTHS[size];
-	return { width, height: width < COMPACT_WIDGET_EDGE ? width : width + WIDGET_NAME_HEIGHT };
+	return NOMINAL_DIMENSIONS[size];
 }
 
-export function isScannableAt(symbol: CodeSymbol, { width, height }: WidgetDimensions): boolean {
-	return (isBarcode(symbol) ? width : Math.min(width, height)) >= getMinScanWidth(symbol);
+/** The sizes to offer for `symbol`, smallest first. A matrix code gains nothing from a wide one. */
+export function listWidgetSizes(symbol: CodeSymbol): WidgetSize[] {
+	return WIDGET_SIZES.filter((size) => size !== "4x1" || symbol.kind !== "matrix");
 }
 
-/** The sizes at which a camera reads `symbol` from the home screen, smallest first. */
-export function getScannableSizes(symbol: CodeSymbol): WidgetSize[] {
-	return WIDGET_SIZES.filter((size) => isScannableAt(symbol, getNominalDimensions(size)));
+/** In pixels, for an opaque or a transparent widget, whichever draws it smaller. 0 if not drawn. */
+function getModuleSize(symbol: CodeSymbol, dimensions: WidgetDimensions, screen: ScreenMetrics) {
+	// A caption takes a second line only where it fits, so the empty one costs the most height.
+	const caption = symbol.kind === "matrix" ? null : "";
+	const moduleSizes = [false, true].map(
+		(isTransparent) =>
+			layOutCode({ symbol, caption, isTransparent }, dimensions, screen)?.grid.moduleSize ?? 0,
+	);
+	return Math.min(...moduleSizes);
+}
+
+/** In dp: a size that the modules reach, if it is scannable, at every density from 1.5 to 3.5. */
+function getWorstModuleSize(symbol: CodeSymbol, dimensions: WidgetDimensions): number {
+	const { density } = WORST_SCREEN;
+	if (symbol.kind === "linear") {
+		const width = dimensions.width - MAX_ROUNDING_LOSS / density;
+		return getModuleSize(symbol, { ...dimensions, width }, WORST_SCREEN) / density;
+	}
+	// Either the width or the height limits these symbols, so the loss applies to the shorter edge.
+	const moduleSize = getModuleSize(symbol, dimensions, WORST_SCREEN);
+	const moduleWidth = getModuleWidth(symbol);
+	const loss = MAX_ROUNDING_LOSS / Math.min(moduleWidth, getModuleHeight(symbol));
+	const layout = layOutSymbol(symbol, (moduleSize - loss) * moduleWidth);
+	return (layout?.moduleSize ?? 0) / density;
+}
+
+/**
+ * Whether a camera reads `symbol` from a widget of `dimensions`, opaque or transparent. Without
+ * `screen`, true means at every density from 1.5 to 3.5, at the default font size.
+ */
+export function isScannableAt(
+	symbol: CodeSymbol,
+	dimensions: WidgetDimensions,
+	screen?: ScreenMetrics,
+): boolean {
+	const moduleSize = screen
+		? getModuleSize(symbol, dimensions, screen) / screen.density
+		: getWorstModuleSize(symbol, dimensions);
+	return moduleSize >= FORMATS[symbol.format].minModuleSize;
+}
+
+/** The offered sizes at which a camera reads `symbol` from the home screen, smallest first. */
+export function getScannableSizes(symbol: CodeSymbol, screen?: ScreenMetrics): WidgetSize[] {
+	return listWidgetSizes(symbol).filter((size) =>
+		isScannableAt(symbol, getNominalDimensions(size), screen),
+	);
 }
 
 export function formatWidgetSize(size: WidgetSize): string {
