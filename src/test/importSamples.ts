@@ -36,7 +36,7 @@ export const CATIMA_SAMPLE_ROWS: CatimaSampleRow[] = (
 		["Pharmacy", "EAN_13", "0412345678903", 0x0e7490],
 		["City library", "CODE_128", "LIB-204817", 0x6b35c9],
 		["Gym pass", "CODE_39", "GYM-4471", 0xc2410c],
-		["Hardware store", "EAN_8", "60420265", 0x7c4a2d],
+		["Hardware store", "ITF", "60420265", 0x7c4a2d],
 		["Courier label", "MAXICODE", "1Z204817", 0x3f4a5a],
 	] as const
 ).map(([store, barcodetype, cardid, rgb]) => ({

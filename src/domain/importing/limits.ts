@@ -8,10 +8,10 @@ export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * MEGABYTE;
 
 /** Parsed JSON can take 20 times the memory of its text, so its values are counted first. */
-export const MAX_BACKUP_VALUE_COUNT = 1_000_000;
+export const MAX_BACKUP_VALUE_COUNT = 500_000;
 
 /** A Catima CSV, bare or unpacked. */
-export const MAX_CSV_BYTE_COUNT = 4 * MEGABYTE;
+export const MAX_CSV_BYTE_COUNT = 2 * MEGABYTE;
 
 /** One pass of a `.pkpasses` bundle, unpacked. */
 export const MAX_PASS_BYTE_COUNT = 10 * MEGABYTE;

@@ -2,15 +2,13 @@ import type { CardDetail } from "../../cards/cardSchema";
 import { DATE_FORMAT, type ImportContext } from "../importContext";
 import { getCodeText, hasBarcode } from "./catimaCode";
 import type { CatimaFields } from "./catimaTable";
-import { isScientificNotation } from "./spreadsheetDamage";
+import { isScientificNotation, parseInteger } from "./spreadsheetDamage";
 
-/** Java's BigDecimal, within the digits that a JavaScript number holds exactly. */
-const DECIMAL_NUMBER = /^-?\d{1,11}(?:\.\d{1,4})?(?:E\+\d)?$/;
+/** As Java's BigDecimal writes an amount of money. */
+const DECIMAL_NUMBER = /^-?\d{1,11}(?:\.\d{1,6})?(?:E\+0?\d)?$/;
 
 /** "12,50". With three decimals, the comma could group thousands. */
 const DECIMAL_COMMA = /,(?=\d\d?$)/;
-
-const MILLISECONDS = /^-?\d{1,15}$/;
 
 /** A balance that is not a plain number is shown as it is written. */
 function createBalanceDetail(fields: CatimaFields, context: ImportContext): CardDetail {
@@ -27,10 +25,10 @@ function createBalanceDetail(fields: CatimaFields, context: ImportContext): Card
 }
 
 /** Catima stores local midnight, so the date is that of the phone's time zone. */
-function formatDate(field: string, context: ImportContext): string {
-	const text = field.trim();
-	if (MILLISECONDS.test(text)) return context.formatDate(Number(text), DATE_FORMAT);
-	if (!isScientificNotation(text)) return text;
+function formatDate(text: string, context: ImportContext): string {
+	const time = parseInteger(text);
+	if (time !== null) return context.formatDate(time, DATE_FORMAT);
+	if (!isScientificNotation(text)) return text.trim();
 	context.omissions.add("unreadableDates");
 	return "";
 }

@@ -13,17 +13,18 @@ import { findZipEntry, unpackZipEntry, type ZipEntry } from "../zipArchive";
 import { createCatimaContent, getCodeText, hasBarcode } from "./catimaCode";
 import { listCatimaDetails } from "./catimaDetails";
 import { type CatimaFields, type CatimaRow, parseCatimaTable } from "./catimaTable";
-import { canLackLeadingZeros, hasDamagedNumber } from "./spreadsheetDamage";
+import { canLackLeadingZeros, hasDamagedNumber, parseInteger } from "./spreadsheetDamage";
 
 /** `headerColor` is a signed ARGB integer. */
 function parseColor(headerColor: string): string | null {
-	if (!/^-?\d{1,10}$/.test(headerColor.trim())) return null;
-	return `#${(Number(headerColor) & 0xffffff).toString(16).padStart(6, "0").toUpperCase()}`;
+	const argb = parseInteger(headerColor);
+	if (argb === null) return null;
+	return `#${(argb & 0xffffff).toString(16).padStart(6, "0").toUpperCase()}`;
 }
 
 /** Starred cards come first and archived ones last, as in Catima's list. */
 function getSortRank({ archive, starstatus }: CatimaFields): number {
-	return (Number(archive) === 1 ? 2 : 0) + (Number(starstatus) === 1 ? 0 : 1);
+	return (parseInteger(archive) === 1 ? 2 : 0) + (parseInteger(starstatus) === 1 ? 0 : 1);
 }
 
 function convertRow(

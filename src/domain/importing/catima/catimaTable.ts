@@ -51,7 +51,7 @@ function isCardHeader(cells: string[]): boolean {
 }
 
 function isGroupLinkHeader([first = "", second = ""]: string[]): boolean {
-	return normalizeColumnName(first) === "cardid" && normalizeColumnName(second) === "groupid";
+	return [first, second].map(normalizeColumnName).sort().join() === "cardid,groupid";
 }
 
 /** Returns how the header of the cards is written, or null if `text` has none. */

@@ -6,6 +6,11 @@ import type { CatimaFields } from "./catimaTable";
 /** "6.34E+17", "6,34E+17", "6.34E17" or "6E+17". "6E17" can be a real card's number. */
 const SCIENTIFIC_NOTATION = /^-?\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 
+/** "20481712.0" or "20,481,712". Dots and spaces also group the digits of real cards. */
+const FORMATTED_NUMBER = /^(?:\d+\.0|[1-9]\d{0,2}(?:,\d{3}){2,})$/;
+
+const GROUP_SEPARATOR = /[,.\s](?=\d{3}(?!\d))/g;
+
 /** A spreadsheet keeps 15 digits and writes zeros for the rest. */
 const ROUNDED_NUMBER = /^[1-9]\d{14}0+$/;
 
@@ -13,6 +18,13 @@ const NUMBER_WITHOUT_LEADING_ZERO = /^[1-9]\d*$/;
 
 export function isScientificNotation(text: string): boolean {
 	return SCIENTIFIC_NOTATION.test(text.trim());
+}
+
+/** Reads a column that holds only integers, with any digit groups or zero decimals. */
+export function parseInteger(text: string): number | null {
+	const plainText = text.trim().replace("\u2212", "-").replace(GROUP_SEPARATOR, "");
+	const digits = /^(-?\d{1,15})(?:[.,]00?)?$/.exec(plainText)?.[1];
+	return digits ? Number(digits) : null;
 }
 
 /** Without this check, a shortened EAN or UPC would gain a second check digit. */
@@ -29,7 +41,9 @@ function lacksLeadingZeros(fields: CatimaFields): boolean {
 /** Rounding and missing zeros also occur by chance, so they count only in a file that `isResaved`. */
 export function hasDamagedNumber(fields: CatimaFields, isResaved: boolean): boolean {
 	const numbers = [fields.cardid, fields.barcodeid];
-	if (numbers.some(isScientificNotation)) return true;
+	if (numbers.some((number) => isScientificNotation(number) || FORMATTED_NUMBER.test(number))) {
+		return true;
+	}
 	if (!isResaved) return false;
 	return numbers.some((number) => ROUNDED_NUMBER.test(number)) || lacksLeadingZeros(fields);
 }
