@@ -21,6 +21,7 @@ it.each([
 		text.replace(/^(2|_id|A|cardId,groupId|)\r\n/gm, (row) => `${row.trim()},,,\r\n`),
 	],
 	["a blank row among the cards", text.replace("\r\n3,", "\r\n\r\n3,")],
+	["a negative colour in brackets", text.replace("-11699185", "(11699185)")],
 	["digit groups in a colour", text.replace("-11699185", '"-11,699,185.0"')],
 ])("reads the same cards from a file with %s", (_title, fileText, encoding = "utf8") => {
 	expect(parseText(fileText, encoding)).toMatchObject({ cards, rejectedRecords });

@@ -9,6 +9,9 @@ const SCIENTIFIC_NOTATION = /^-?\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 /** "20481712.0" or "20,481,712". Dots and spaces also group the digits of real cards. */
 const FORMATTED_NUMBER = /^(?:\d+\.0|[1-9]\d{0,2}(?:,\d{3}){2,})$/;
 
+/** With a typographic minus, in brackets, or with the sign last. */
+const FORMATTED_NEGATIVE = /^(?:\u2212(.+)|\((.+)\)|(.+)-)$/;
+
 const GROUP_SEPARATOR = /[,.\s](?=\d{3}(?!\d))/g;
 
 /** A spreadsheet keeps 15 digits and writes zeros for the rest. */
@@ -20,9 +23,9 @@ export function isScientificNotation(text: string): boolean {
 	return SCIENTIFIC_NOTATION.test(text.trim());
 }
 
-/** Reads a column that holds only integers, with any digit groups or zero decimals. */
+/** Reads a column that holds only integers, in any of a spreadsheet's number formats. */
 export function parseInteger(text: string): number | null {
-	const plainText = text.trim().replace("\u2212", "-").replace(GROUP_SEPARATOR, "");
+	const plainText = text.trim().replace(FORMATTED_NEGATIVE, "-$1$2$3").replace(GROUP_SEPARATOR, "");
 	const digits = /^(-?\d{1,15})(?:[.,]00?)?$/.exec(plainText)?.[1];
 	return digits ? Number(digits) : null;
 }
