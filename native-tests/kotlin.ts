@@ -1,44 +1,49 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
 import path from "node:path";
-import type { EncodedCard } from "../src/domain/cards/card";
-import type { WidgetDimensions } from "../src/domain/widgets/widgetSize";
+import type { Card } from "../src/domain/cards/cardSchema";
+import { createWidgetSnapshot } from "../src/domain/widgets/snapshot";
+import {
+	type CodeLayout,
+	MAX_CORNER_RADIUS,
+	type WidgetDimensions,
+} from "../src/domain/widgets/widgetLayout";
+import { createTestBinding } from "../src/test/fixtures";
+
+/** That of the Android build. */
+export const LANGUAGE_OPTIONS = ["-language-version", "2.1"];
 
 const CORE_PACKAGE = "app.codetile.widget.core";
 const CORE_DIRECTORY = "modules/code-widget/android/src/main/java/app/codetile/widget/core";
 const TEST_DIRECTORY = "modules/code-widget/jvm-test";
 const JAR_PATH = "build/code-widget-core.jar";
+const MAX_OUTPUT_BYTE_COUNT = 64e6;
 
-/** Debian's junit4 package, unless the environment names other jars. */
-const JUNIT_CLASSPATH = process.env.JUNIT_CLASSPATH ?? "/usr/share/java/junit4.jar";
+/** Debian's junit4 and libgoogle-gson-java packages, unless the environment names other jars. */
+const TEST_CLASSPATH =
+	process.env.JVM_TEST_CLASSPATH ??
+	["/usr/share/java/junit4.jar", "/usr/share/java/gson.jar"].join(path.delimiter);
 
 export type RasterJob = {
-	outputPath: string;
-	card: EncodedCard;
+	card: Card;
 	dimensions: WidgetDimensions;
 	density: number;
 	isTransparent: boolean;
 };
 
-/** Compiles at the language version of the Android build. */
 export function compileKotlinCore(): void {
-	const options = [
-		"-language-version",
-		"2.1",
-		"-include-runtime",
-		"-cp",
-		JUNIT_CLASSPATH,
-		"-d",
-		JAR_PATH,
-	];
-	execFileSync("kotlinc", [...options, CORE_DIRECTORY, TEST_DIRECTORY], { stdio: "pipe" });
+	const options = [...LANGUAGE_OPTIONS, "-Werror", "-include-runtime", "-cp", TEST_CLASSPATH];
+	execFileSync("kotlinc", [...options, "-d", JAR_PATH, CORE_DIRECTORY, TEST_DIRECTORY], {
+		stdio: "pipe",
+	});
 }
 
 function runJava(commandArguments: string[], input = ""): string {
-	const classpath = [JAR_PATH, JUNIT_CLASSPATH].join(path.delimiter);
+	const classpath = [JAR_PATH, TEST_CLASSPATH].join(path.delimiter);
 	return execFileSync("java", ["-Djava.awt.headless=true", "-cp", classpath, ...commandArguments], {
 		input,
 		encoding: "utf8",
+		maxBuffer: MAX_OUTPUT_BYTE_COUNT,
 	});
 }
 
@@ -57,17 +62,33 @@ export function runJunitClass(className: string): string {
 	}
 }
 
-/** Runs RasterizeCommand.kt and returns its output. */
-export function runRasterizer(jobs: RasterJob[], flags: string[] = []): string {
-	const lines = jobs.map(
-		({ outputPath, card: { symbol, fgColor, bgColor }, dimensions, density, isTransparent }) =>
-			[
-				[outputPath, symbol.runs, fgColor, bgColor],
-				[symbol.rowCount, symbol.columnCount, symbol.quietZoneLeft, symbol.quietZoneRight],
-				[dimensions.width, dimensions.height, density, isTransparent],
-			]
-				.flat()
-				.join("\t"),
-	);
-	return runJava([`${CORE_PACKAGE}.RasterizeCommandKt`, ...flags], lines.join("\n"));
+function serializeJob(job: RasterJob & { outputPath?: string }): string {
+	const { card, dimensions, density, isTransparent, outputPath } = job;
+	const bindings = [createTestBinding({ cardId: card.id, transparent: isTransparent })];
+	return JSON.stringify({
+		snapshot: createWidgetSnapshot({ cards: [card], bindings, isPro: true }),
+		dimensions,
+		screen: { density, fontScale: 1, cornerRadius: MAX_CORNER_RADIUS },
+		outputPath,
+	});
+}
+
+/** Runs RasterizeCommand.kt and returns its output line for each job. */
+function runRasterizeCommand(jobs: RasterJob[], flags: string[]): string[] {
+	const input = jobs.map(serializeJob).join("\n");
+	return runJava([`${CORE_PACKAGE}.RasterizeCommandKt`, ...flags], input)
+		.trim()
+		.split("\n");
+}
+
+/** Writes each job's PNG and returns its layout, or null where the core draws no code. */
+export function rasterizeWidgets(
+	jobs: (RasterJob & { outputPath: string })[],
+): (CodeLayout | null)[] {
+	return runRasterizeCommand(jobs, []).map((line) => JSON.parse(line));
+}
+
+/** The median duration, in ms, of reading the job's snapshot, laying it out and rasterising it. */
+export function timeRasterizer(job: RasterJob): number {
+	return Number(runRasterizeCommand([job], ["--time"])[0]);
 }

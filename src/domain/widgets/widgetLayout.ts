@@ -1,4 +1,4 @@
-// The twin of WidgetLayout.kt and PanelLayout.kt, which draw the real widget.
+// The twin of CodeLayout.kt, LabelLayout.kt and PanelLayout.kt, which draw the real widget.
 // widgetLayout.vectors.jsonl holds the two languages equal.
 import { type CodeSymbol, getModuleHeight, getModuleWidth } from "../symbols/symbol";
 import { layOutSymbol } from "../symbols/symbolLayout";
