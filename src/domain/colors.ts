@@ -9,6 +9,16 @@ export const COLOR_PRESETS = {
 	yellow: { fgColor: "#111113", bgColor: "#FFF1CC" },
 } satisfies Record<string, CardColors>;
 
+export type PresetName = keyof typeof COLOR_PRESETS;
+
+export const PRESET_NAMES = Object.keys(COLOR_PRESETS) as PresetName[];
+
+export function findPresetName({ fgColor, bgColor }: CardColors): PresetName | undefined {
+	return PRESET_NAMES.find(
+		(name) => COLOR_PRESETS[name].fgColor === fgColor && COLOR_PRESETS[name].bgColor === bgColor,
+	);
+}
+
 /** White text has a contrast of at least 5:1 on each. */
 export const ACCENT_COLORS = {
 	teal: "#0A6B57",

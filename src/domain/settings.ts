@@ -1,15 +1,13 @@
-import { z } from "zod";
-import { COLOR_PRESETS, hexColorSchema } from "./colors";
+import { COLOR_PRESETS } from "./colors";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 
-export const settingsSchema = z.object({
-	defaultFg: hexColorSchema.default(COLOR_PRESETS.white.fgColor),
-	defaultBg: hexColorSchema.default(COLOR_PRESETS.white.bgColor),
-	appearance: z.enum(APPEARANCES).default("system"),
-	hasHaptics: z.boolean().default(true),
-	/** Ids of the storage issues whose notice the user has dismissed. */
-	dismissedIssueIds: z.array(z.string()).default([]),
-});
+export const DEFAULT_SETTINGS = {
+	defaultFg: COLOR_PRESETS.white.fgColor,
+	defaultBg: COLOR_PRESETS.white.bgColor,
+	appearance: "system" as (typeof APPEARANCES)[number],
+	hasHaptics: true,
+	isWidgetHintDismissed: false,
+};
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = typeof DEFAULT_SETTINGS;

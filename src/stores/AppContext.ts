@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext } from "react";
 import { useStore } from "zustand";
-import { getRemainingCardCount } from "@/domain/entitlement/limits";
+import { getRemainingCardCount, getUnlockedBindings } from "@/domain/entitlement/limits";
 import type { AppServices, HapticEffect } from "@/services/appServices";
 import type { AppStores } from "./appStores";
 
@@ -26,7 +26,7 @@ export function useCards() {
 }
 
 export function useCard(id: string) {
-	return useStore(useStores().cards, (state) => state.cards.find((card) => card.id === id));
+	return useStore(useStores().cards, (state) => state.findCard(id));
 }
 
 export function useBindings() {
@@ -35,6 +35,11 @@ export function useBindings() {
 
 export function useIsPro() {
 	return useStore(useStores().entitlement, (state) => state.entitlement.isPro);
+}
+
+/** The ids of the cards that a widget shows. A locked widget shows none. */
+export function useWidgetCardIds(): (string | null)[] {
+	return getUnlockedBindings(useIsPro(), useBindings()).map(({ cardId }) => cardId);
 }
 
 export function useSettings() {

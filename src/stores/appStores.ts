@@ -1,60 +1,94 @@
-import { createWidgetSnapshot, type StateMessages } from "@/domain/widgets/snapshot";
+import { createWidgetSnapshot } from "@/domain/widgets/snapshot";
 import type { AppServices } from "@/services/appServices";
+import { createAnnouncementStore, PURCHASE_ANNOUNCEMENTS } from "./announcementStore";
 import { createBindingStore } from "./bindingStore";
 import { createCardStore } from "./cardStore";
 import { createDraftStore } from "./draftStore";
 import { createEntitlementStore } from "./entitlementStore";
-import { createPersistence } from "./persistence";
 import { createSettingsStore } from "./settingsStore";
-import { createWidgetStore } from "./widgetStore";
+import { createShortcutSync } from "./shortcutSync";
+import { createSnapshotStore } from "./snapshotStore";
+import { createPersistence } from "./storage/persistence";
+import { createViewerStore } from "./viewerStore";
+import { createWidgetPlacement } from "./widgetPlacement";
 
 export type AppStores = ReturnType<typeof createAppStores>;
 
-/** Loads every store synchronously, so that the first frame can show a card. */
+/** The stores read synchronously, so that the first frame can show a card. */
 export function createAppStores(
-	services: Pick<AppServices, "storage" | "billing" | "widgetHost">,
-	getStateMessages: () => StateMessages,
+	services: Pick<AppServices, "storage" | "replicaStorage" | "billing" | "widgetHost">,
 ) {
-	const { storage, billing, widgetHost } = services;
-	const persistence = createPersistence(storage);
-	const entitlement = createEntitlementStore(persistence, billing);
+	const { billing, widgetHost } = services;
+	const persistence = createPersistence(services);
+	const announcements = createAnnouncementStore();
+	const { announce } = announcements.getState();
+	const entitlement = createEntitlementStore({
+		persistence,
+		billing,
+		onLateResult: (result) => announce(PURCHASE_ANNOUNCEMENTS[result]),
+	});
 	const isPro = () => entitlement.getState().entitlement.isPro;
+	const cards = createCardStore({ persistence, isPro, onCardDeleted: forgetCard });
+	const { findCard } = cards.getState();
 	const bindings = createBindingStore({
 		persistence,
 		isPro,
+		hasCard: (id) => findCard(id) !== undefined,
 		getPlacedWidgetIds: () => widgetHost.getPlacedWidgetIds(),
 	});
-	const cards = createCardStore({
-		persistence,
-		isPro,
-		onCardDeleted: (id) => bindings.getState().detachCard(id),
+	const settings = createSettingsStore(persistence);
+	const drafts = createDraftStore(persistence, findCard);
+	const viewer = createViewerStore(persistence);
+
+	function forgetCard(id: string): void {
+		bindings.getState().detachCard(id);
+		drafts.getState().deleteDraft(id);
+		viewer.getState().forgetCard(id);
+	}
+
+	/** Returns null for a newer release's data, of which this one may see only a part. */
+	function findCards(cardIds: string[]) {
+		const foundCards = cardIds.flatMap((cardId) => findCard(cardId) ?? []);
+		return persistence.status.getState().isReadOnly ? null : foundCards;
+	}
+
+	const snapshot = createSnapshotStore(widgetHost, () => {
+		const source = { bindings: bindings.getState().bindings, isPro: isPro() };
+		const boundCards = findCards(source.bindings.flatMap(({ cardId }) => cardId ?? []));
+		return boundCards && createWidgetSnapshot({ ...source, cards: boundCards });
 	});
-	const widgets = createWidgetStore({
+	const { syncSnapshot } = snapshot.getState();
+	const widgets = createWidgetPlacement({
 		host: widgetHost,
 		bindingStore: bindings,
-		createSnapshot: () =>
-			createWidgetSnapshot({
-				cards: cards.getState().cards,
-				bindings: bindings.getState().bindings,
-				isPro: isPro(),
-				messages: getStateMessages(),
-			}),
+		syncSnapshot,
+		onPinNotSaved: () => announce("pinNotSaved"),
 	});
-	const settings = createSettingsStore(persistence);
-	const drafts = createDraftStore(persistence);
 
-	// No screen refreshes widgets itself.
-	for (const store of [cards, bindings, entitlement]) {
-		store.subscribe(() => widgets.getState().syncSnapshot());
-	}
+	const syncShortcuts = createShortcutSync(widgetHost, {
+		listRecentCardIds: () => viewer.getState().entries.map(({ cardId }) => cardId),
+		findCards,
+	});
+
+	// No screen refreshes the home screen itself.
+	for (const store of [bindings, entitlement]) store.subscribe(syncSnapshot);
+	for (const store of [cards, viewer]) store.subscribe(syncShortcuts);
+	cards.subscribe(async () => {
+		const hasWidgets = bindings.getState().bindings.length > 0;
+		if (!(await syncSnapshot()) && hasWidgets) announce("widgetsOutdated");
+	});
 
 	return {
 		cards,
 		bindings,
 		entitlement,
-		widgets,
 		settings,
 		drafts,
-		storageIssues: persistence.issues,
+		viewer,
+		snapshot,
+		widgets,
+		announcements,
+		storageStatus: persistence.status,
+		syncShortcuts,
 	};
 }

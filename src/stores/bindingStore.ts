@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
-import { canBindWidget } from "@/domain/entitlement/limits";
+import { canBindWidget, getUnlockedBindings } from "@/domain/entitlement/limits";
 import { bindingSchema, type WidgetBinding } from "@/domain/widgets/binding";
 import type { SaveResult } from "./cardStore";
-import type { Persistence } from "./persistence";
+import type { Persistence, WriteResult } from "./storage/persistence";
 
 export type BindingState = {
 	bindings: WidgetBinding[];
@@ -10,32 +10,38 @@ export type BindingState = {
 	bindWidget(binding: Omit<WidgetBinding, "createdAt">): SaveResult;
 	/** Whether the plan allows `widgetId`, or a new widget when it is null. Removed widgets do not count. */
 	canBind(widgetId: number | null): boolean;
-	unbindWidget(widgetId: number): void;
+	/** A usable widget that has no card, which a free user can fill in place of a new one. */
+	findEmptyBinding(): WidgetBinding | undefined;
 	/** Leaves the card's widgets in the "Card deleted" state. */
 	detachCard(cardId: string): void;
 	/** Removes the bindings of widgets that are no longer on the home screen. */
 	pruneBindings(): void;
-	resetBindings(): boolean;
+	replaceBindings(bindings: WidgetBinding[]): WriteResult;
 };
 
 type BindingStoreOptions = {
 	persistence: Persistence;
 	isPro(): boolean;
+	hasCard(id: string): boolean;
 	getPlacedWidgetIds(): number[];
 };
 
 export function createBindingStore({
 	persistence,
 	isPro,
+	hasCard,
 	getPlacedWidgetIds,
 }: BindingStoreOptions) {
-	const stored = persistence.loadList("bindings", (record) => bindingSchema.safeParse(record).data);
+	const stored = persistence.openList("bindings", {
+		migrations: [],
+		parse: (record) => bindingSchema.safeParse(record).data,
+	});
 
 	return createStore<BindingState>((set, get) => {
-		function commitBindings(bindings: WidgetBinding[]): boolean {
-			const isSaved = stored.save(bindings);
-			if (isSaved) set({ bindings });
-			return isSaved;
+		function commitBindings(bindings: WidgetBinding[]): WriteResult {
+			const result = stored.save(bindings);
+			if (result === "saved") set({ bindings });
+			return result;
 		}
 
 		function getLiveBindings(): WidgetBinding[] {
@@ -50,7 +56,7 @@ export function createBindingStore({
 		}
 
 		return {
-			bindings: stored.initialValue,
+			bindings: stored.getRecords(),
 			bindWidget(binding) {
 				const bindings = getLiveBindings();
 				if (!canBindWidget(isPro(), bindings, binding.widgetId)) return "limitReached";
@@ -60,14 +66,13 @@ export function createBindingStore({
 					existingBinding?.createdAt ??
 					Math.max(Date.now(), ...bindings.map((other) => other.createdAt + 1));
 				const otherBindings = bindings.filter((other) => other !== existingBinding);
-				return commitBindings([...otherBindings, { ...binding, createdAt }])
-					? "saved"
-					: "writeFailed";
+				return commitBindings([...otherBindings, { ...binding, createdAt }]);
 			},
 			canBind: (widgetId) => canBindWidget(isPro(), getLiveBindings(), widgetId),
-			unbindWidget(widgetId) {
-				commitBindings(get().bindings.filter((binding) => binding.widgetId !== widgetId));
-			},
+			findEmptyBinding: () =>
+				getUnlockedBindings(isPro(), getLiveBindings()).find(
+					({ cardId }) => cardId === null || !hasCard(cardId),
+				),
 			detachCard(cardId) {
 				commitBindings(
 					get().bindings.map((binding) =>
@@ -79,7 +84,7 @@ export function createBindingStore({
 				const liveBindings = getLiveBindings();
 				if (liveBindings.length < get().bindings.length) commitBindings(liveBindings);
 			},
-			resetBindings: () => commitBindings([]),
+			replaceBindings: commitBindings,
 		};
 	});
 }

@@ -1,29 +1,37 @@
 import { createStore } from "zustand/vanilla";
+import { CARD_MIGRATIONS } from "@/domain/cards/cardMigrations";
 import {
 	type Card,
 	type CardMetadata,
-	compareSortOrder,
-	createCard,
+	cardRecordSchema,
+	cardSchema,
 	type EncodedCard,
-	parseStoredCard,
-} from "@/domain/cards/card";
+} from "@/domain/cards/cardSchema";
+import { createContentSymbol, getCode } from "@/domain/cards/content";
 import { getRemainingCardCount } from "@/domain/entitlement/limits";
-import type { Persistence, StoredValue } from "./persistence";
+import { findCodeProblem } from "@/domain/symbols/capacity";
+import type { Persistence, WriteResult } from "./storage/persistence";
 
-export type SaveResult = "saved" | "limitReached" | "writeFailed";
+export type SaveResult = WriteResult | "limitReached";
 
-/** An imported card brings its own timestamps. */
-type NewCard = EncodedCard & Pick<CardMetadata, "id"> & Partial<CardMetadata>;
+/** An imported card brings its own timestamps, and goes before the card with `beforeId` if it has one. */
+export type NewCard = EncodedCard &
+	Pick<CardMetadata, "id"> &
+	Partial<CardMetadata> & { beforeId?: string };
 
 export type CardState = {
 	/** Ordered by `sortOrder`. An unchanged card keeps its object identity. */
 	cards: Card[];
-	/** Appends all of the cards whose id is new, or none of them. Every card is created here. */
+	/** The first card of the latest addition, for the list to scroll to. */
+	lastAddition: { cardId: string } | null;
+	/** Unlike reading `cards`, this does not load the whole collection. */
+	findCard(id: string): Card | undefined;
+	/** Adds all of the cards whose id is new, or none of them. Every card is created here. */
 	addCards(newCards: NewCard[]): SaveResult;
 	/** Replaces the card with `id`, or adds it if there is none. */
 	saveCard(id: string, encodedCard: EncodedCard): SaveResult;
-	deleteCard(id: string): boolean;
-	moveCard(fromIndex: number, toIndex: number): boolean;
+	deleteCard(id: string): WriteResult;
+	moveCard(fromIndex: number, toIndex: number): WriteResult;
 };
 
 type CardStoreOptions = {
@@ -32,68 +40,96 @@ type CardStoreOptions = {
 	onCardDeleted(id: string): void;
 };
 
-function loadCards(persistence: Persistence): StoredValue<Card[]> {
-	const loadedIds = new Set<string>();
-	let hasRepairedCard = false;
-	const stored = persistence.loadList("cards", (record) => {
-		const result = parseStoredCard(record);
-		if (!result || loadedIds.has(result.card.id)) return undefined;
-		loadedIds.add(result.card.id);
-		hasRepairedCard ||= result.isRepaired;
-		return result.card;
-	});
-	stored.initialValue.sort(compareSortOrder);
-	// If this write fails, the symbols are recomputed at the next start.
-	if (hasRepairedCard) stored.save(stored.initialValue);
-	return stored;
+/** A migration can have a card encoded again by leaving its symbol out. */
+function parseCard(json: unknown): Card | undefined {
+	const card = cardSchema.safeParse(json).data;
+	if (card) return card;
+	const record = cardRecordSchema.safeParse(json).data;
+	try {
+		const result = record && !findCodeProblem(getCode(record)) && createContentSymbol(record);
+		return result && !result.isTooLong ? { ...record, symbol: result.symbol } : undefined;
+	} catch {
+		// The payload holds a lone surrogate.
+		return undefined;
+	}
+}
+
+/** Keeps only the schema's fields, because a stored card is trusted without being parsed. */
+function createCard(card: EncodedCard, metadata: CardMetadata): Card {
+	const { id, sortOrder, createdAt, updatedAt } = metadata;
+	return cardSchema.parse({ ...card, id, sortOrder, createdAt, updatedAt });
+}
+
+function renumberCards(cards: Card[]): Card[] {
+	return cards.map((card, sortOrder) =>
+		card.sortOrder === sortOrder ? card : { ...card, sortOrder },
+	);
+}
+
+function insertCards(cards: Card[], newCards: NewCard[]): Card[] {
+	const now = Date.now();
+	const existingIds = new Set(cards.map(({ id }) => id));
+	const additionsByNextId = new Map<string | undefined, Card[]>();
+	for (const newCard of newCards) {
+		const { id, beforeId, createdAt = now, updatedAt = now } = newCard;
+		const nextId = beforeId !== undefined && existingIds.has(beforeId) ? beforeId : undefined;
+		const additions = additionsByNextId.get(nextId) ?? [];
+		additions.push(createCard(newCard, { id, createdAt, updatedAt, sortOrder: 0 }));
+		additionsByNextId.set(nextId, additions);
+	}
+	return renumberCards([
+		...cards.flatMap((card) => [...(additionsByNextId.get(card.id) ?? []), card]),
+		...(additionsByNextId.get(undefined) ?? []),
+	]);
 }
 
 export function createCardStore({ persistence, isPro, onCardDeleted }: CardStoreOptions) {
-	const stored = loadCards(persistence);
+	const stored = persistence.openList("cards", { migrations: CARD_MIGRATIONS, parse: parseCard });
 
 	return createStore<CardState>((set, get) => {
-		function commitCards(cards: Card[]): boolean {
-			const isSaved = stored.save(cards);
-			if (isSaved) set({ cards });
-			return isSaved;
+		function commitCards(cards: Card[], resolvedIds?: string[]): WriteResult {
+			const result = stored.save(cards, resolvedIds);
+			if (result === "saved") set({ cards });
+			return result;
 		}
 
 		return {
-			cards: stored.initialValue,
+			// A getter, so that a widget tap, which needs one card, does not load them all.
+			get cards() {
+				return stored.getRecords();
+			},
+			lastAddition: null,
+			findCard: stored.findRecord,
 			addCards(newCards) {
 				const { cards } = get();
 				const existingIds = new Set(cards.map(({ id }) => id));
 				const additions = newCards.filter(({ id }) => !existingIds.has(id));
 				if (additions.length > getRemainingCardCount(isPro(), cards.length)) return "limitReached";
-				const now = Date.now();
-				const firstSortOrder = (cards.at(-1)?.sortOrder ?? -1) + 1;
-				const addedCards = additions.map((card, index) => {
-					const { id, createdAt = now, updatedAt = now } = card;
-					return createCard(card, { id, createdAt, updatedAt, sortOrder: firstSortOrder + index });
-				});
-				return commitCards([...cards, ...addedCards]) ? "saved" : "writeFailed";
+				// A card from a backup replaces what was left of it after damage.
+				const addedIds = additions.map(({ id }) => id);
+				const result = commitCards(insertCards(cards, additions), addedIds);
+				if (result === "saved" && addedIds[0]) set({ lastAddition: { cardId: addedIds[0] } });
+				return result;
 			},
 			saveCard(id, encodedCard) {
 				const { cards, addCards } = get();
 				const existingCard = cards.find((card) => card.id === id);
 				if (!existingCard) return addCards([{ ...encodedCard, id }]);
-				const updatedCard = createCard(encodedCard, { ...existingCard, updatedAt: Date.now() });
-				const updatedCards = cards.map((card) => (card === existingCard ? updatedCard : card));
-				return commitCards(updatedCards) ? "saved" : "writeFailed";
+				// Drafts detect a change by this time, so it differs even if the clock does not.
+				const updatedAt = Math.max(Date.now(), existingCard.updatedAt + 1);
+				const updatedCard = createCard(encodedCard, { ...existingCard, updatedAt });
+				return commitCards(cards.map((card) => (card === existingCard ? updatedCard : card)));
 			},
 			deleteCard(id) {
-				const isSaved = commitCards(get().cards.filter((card) => card.id !== id));
-				if (isSaved) onCardDeleted(id);
-				return isSaved;
+				const otherCards = get().cards.filter((card) => card.id !== id);
+				const result = commitCards(otherCards, [id]);
+				if (result === "saved") onCardDeleted(id);
+				return result;
 			},
 			moveCard(fromIndex, toIndex) {
 				const cards = [...get().cards];
 				cards.splice(toIndex, 0, ...cards.splice(fromIndex, 1));
-				return commitCards(
-					cards.map((card, sortOrder) =>
-						card.sortOrder === sortOrder ? card : { ...card, sortOrder },
-					),
-				);
+				return commitCards(renumberCards(cards));
 			},
 		};
 	});

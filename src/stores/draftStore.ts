@@ -1,38 +1,59 @@
-import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { cardInputSchema } from "@/domain/cards/cardInput";
-import type { Persistence } from "./persistence";
-
-const draftSchema = z.object({ cardId: z.string(), input: cardInputSchema });
-
-/** An editor's unsaved input, kept while the app is in the background in case Android ends it. */
-export type Draft = z.infer<typeof draftSchema>;
+import type { Card } from "@/domain/cards/cardSchema";
+import { type Draft, draftSchema } from "@/domain/cards/draft";
+import type { Migration } from "@/domain/migration";
+import type { Persistence } from "./storage/persistence";
 
 export type DraftState = {
 	drafts: Draft[];
+	/** The latest change is only in memory, until `retryWrite` or another change succeeds. */
+	hasWriteFailed: boolean;
+	/** Without those whose card has been saved or deleted since, which never return. */
+	listCurrentDrafts(): Draft[];
 	saveDraft(draft: Draft): void;
 	deleteDraft(cardId: string): void;
+	retryWrite(): void;
 };
 
-export function createDraftStore(persistence: Persistence) {
-	const stored = persistence.loadList("drafts", (record) => draftSchema.safeParse(record).data);
+export function createDraftStore(
+	persistence: Persistence,
+	findCard: (id: string) => Card | undefined,
+) {
+	const getUpdateTime = (cardId: string) => findCard(cardId)?.updatedAt ?? null;
+
+	/** Format 2 records which state of its card a draft belongs to. */
+	const migrateFromVersion1: Migration = (record) => ({
+		...record,
+		cardUpdatedAt: "cardId" in record ? getUpdateTime(String(record.cardId)) : null,
+	});
+
+	const stored = persistence.openList("drafts", {
+		migrations: [migrateFromVersion1],
+		parse: (record) => draftSchema.safeParse(record).data,
+	});
 
 	return createStore<DraftState>((set, get) => {
-		// The app is not visible when a draft is written, so a failure cannot be reported.
 		function commitDrafts(drafts: Draft[]): void {
-			stored.save(drafts);
-			set({ drafts });
+			set({ drafts, hasWriteFailed: stored.save(drafts) === "writeFailed" });
 		}
 
-		const getOtherDrafts = (cardId: string) =>
-			get().drafts.filter((draft) => draft.cardId !== cardId);
+		const listOtherDrafts = (cardId: string) =>
+			get()
+				.listCurrentDrafts()
+				.filter((draft) => draft.cardId !== cardId);
 
 		return {
-			drafts: stored.initialValue,
-			saveDraft: (draft) => commitDrafts([...getOtherDrafts(draft.cardId), draft]),
+			drafts: stored.getRecords(),
+			hasWriteFailed: false,
+			listCurrentDrafts: () =>
+				get().drafts.filter(({ cardId, cardUpdatedAt }) => cardUpdatedAt === getUpdateTime(cardId)),
+			saveDraft: (draft) => commitDrafts([...listOtherDrafts(draft.cardId), draft]),
 			deleteDraft(cardId) {
-				const otherDrafts = getOtherDrafts(cardId);
+				const otherDrafts = listOtherDrafts(cardId);
 				if (otherDrafts.length < get().drafts.length) commitDrafts(otherDrafts);
+			},
+			retryWrite() {
+				if (get().hasWriteFailed) commitDrafts(get().drafts);
 			},
 		};
 	});

@@ -1,55 +1,77 @@
 import { createStore } from "zustand/vanilla";
-import {
-	type Entitlement,
-	entitlementSchema,
-	FREE_ENTITLEMENT,
-	PRO_PRODUCT_ID,
-} from "@/domain/entitlement/entitlement";
+import { FREE_ENTITLEMENT, PRO_PRODUCT_ID } from "@/domain/entitlement/entitlement";
+import { type Entitlement, entitlementSchema } from "@/domain/entitlement/entitlementSchema";
 import { type Billing, type Purchase, PurchaseCancelledError } from "@/services/billing";
 import { awaitWithTimeout } from "@/services/timeout";
-import type { Persistence } from "./persistence";
+import type { Persistence } from "./storage/persistence";
 
 const BILLING_TIMEOUT_MS = 15_000;
 
-export type BuyResult = "purchased" | "cancelled" | "unavailable";
+export type PurchaseResult = "purchased" | "cancelled" | "unavailable";
 export type RestoreResult = "restored" | "nothingToRestore" | "unavailable";
 
 export type EntitlementState = {
 	entitlement: Entitlement;
+	/** "overdue" once the timeout has passed. The store may still complete the purchase. */
+	purchaseStatus: "idle" | "waiting" | "overdue";
+	/** Pro applies, but could not be stored for the next start. */
+	hasUnsavedPro: boolean;
 	/** Resolves to null when the store is unavailable. */
 	fetchPrice(): Promise<string | null>;
-	buyPro(): Promise<BuyResult>;
+	/** Resolves to "pending" at the timeout, and at once while an earlier purchase is unanswered. */
+	buyPro(): Promise<PurchaseResult | "pending">;
 	restorePurchases(): Promise<RestoreResult>;
+	dismissLapse(): void;
+};
+
+type EntitlementStoreOptions = {
+	persistence: Persistence;
+	billing: Billing;
+	onLateResult(result: PurchaseResult): void;
 };
 
 function isProPurchase(purchase: Purchase): boolean {
 	return purchase.productId === PRO_PRODUCT_ID;
 }
 
-export function createEntitlementStore(persistence: Persistence, billing: Billing) {
-	const stored = persistence.loadValue("entitlement", entitlementSchema, FREE_ENTITLEMENT);
+export function createEntitlementStore({
+	persistence,
+	billing,
+	onLateResult,
+}: EntitlementStoreOptions) {
+	const stored = persistence.openList("entitlement", {
+		migrations: [],
+		parse: (record) => entitlementSchema.safeParse(record).data,
+	});
 
 	return createStore<EntitlementState>((set, get) => {
 		// The store's answer applies even if the write fails: the user has paid, and can restore later.
 		function commitEntitlement(entitlement: Entitlement): void {
-			stored.save(entitlement);
-			set({ entitlement });
+			stored.save([entitlement]);
+			set({ entitlement, hasUnsavedPro: entitlement.isPro && !stored.getRecords()[0]?.isPro });
 		}
 
 		function grantPro({ productId, purchaseToken }: Purchase): void {
 			commitEntitlement({ isPro: true, productId, purchaseToken, verifiedAt: Date.now() });
 		}
 
-		async function completePurchase(): Promise<void> {
-			const purchase = await billing.buy();
-			if (!isProPurchase(purchase)) {
-				throw new Error(`productId must be ${PRO_PRODUCT_ID}, received ${purchase.productId}`);
+		async function completePurchase(): Promise<PurchaseResult> {
+			try {
+				const purchase = await billing.buy();
+				if (!isProPurchase(purchase)) return "unavailable";
+				grantPro(purchase);
+				return "purchased";
+			} catch (error) {
+				return error instanceof PurchaseCancelledError ? "cancelled" : "unavailable";
+			} finally {
+				set({ purchaseStatus: "idle" });
 			}
-			grantPro(purchase);
 		}
 
 		return {
-			entitlement: stored.initialValue,
+			entitlement: stored.getRecords()[0] ?? FREE_ENTITLEMENT,
+			purchaseStatus: "idle",
+			hasUnsavedPro: false,
 			async fetchPrice() {
 				try {
 					return (await awaitWithTimeout(billing.getProduct(), BILLING_TIMEOUT_MS)).price;
@@ -58,12 +80,15 @@ export function createEntitlementStore(persistence: Persistence, billing: Billin
 				}
 			},
 			async buyPro() {
+				if (get().purchaseStatus !== "idle") return "pending";
+				set({ purchaseStatus: "waiting" });
+				const result = completePurchase();
 				try {
-					// The timeout ends only the wait. A purchase that completes later still grants Pro.
-					await awaitWithTimeout(completePurchase(), BILLING_TIMEOUT_MS);
-					return "purchased";
-				} catch (error) {
-					return error instanceof PurchaseCancelledError ? "cancelled" : "unavailable";
+					return await awaitWithTimeout(result, BILLING_TIMEOUT_MS);
+				} catch {
+					set({ purchaseStatus: "overdue" });
+					result.then(onLateResult);
+					return "pending";
 				}
 			},
 			async restorePurchases() {
@@ -81,10 +106,11 @@ export function createEntitlementStore(persistence: Persistence, billing: Billin
 				}
 				// An answer that predates a newer purchase must not revoke it.
 				if (entitlementAtRequest.isPro && get().entitlement === entitlementAtRequest) {
-					commitEntitlement(FREE_ENTITLEMENT);
+					commitEntitlement({ ...FREE_ENTITLEMENT, hasLapsed: true });
 				}
 				return "nothingToRestore";
 			},
+			dismissLapse: () => commitEntitlement({ ...get().entitlement, hasLapsed: false }),
 		};
 	});
 }

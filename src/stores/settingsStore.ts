@@ -1,22 +1,27 @@
 import { createStore } from "zustand/vanilla";
-import { type Settings, settingsSchema } from "@/domain/settings";
-import type { Persistence } from "./persistence";
+import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
+import { settingsSchema } from "@/domain/settingsSchema";
+import type { Persistence, WriteResult } from "./storage/persistence";
 
 export type SettingsState = {
 	settings: Settings;
-	/** Applies `changes` at once. Returns false if they could not be stored for the next start. */
-	updateSettings(changes: Partial<Settings>): boolean;
+	updateSettings(changes: Partial<Settings>): WriteResult;
 };
 
 export function createSettingsStore(persistence: Persistence) {
-	const stored = persistence.loadValue("settings", settingsSchema, settingsSchema.parse({}));
+	const stored = persistence.openList("settings", {
+		migrations: [],
+		parse: (record) => settingsSchema.safeParse(record).data,
+		isSalvageable: true,
+	});
 
 	return createStore<SettingsState>((set, get) => ({
-		settings: stored.initialValue,
+		settings: { ...DEFAULT_SETTINGS, ...stored.getRecords()[0] },
 		updateSettings(changes) {
 			const settings = { ...get().settings, ...changes };
-			set({ settings });
-			return stored.save(settings);
+			const result = stored.save([settings]);
+			if (result === "saved") set({ settings });
+			return result;
 		},
 	}));
 }

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import type { CardContent, CardType } from "../domain/cards/cardSchema";
 import { createContent, validatePayload } from "../domain/cards/payload";
 import { WIFI_SECURITY_TYPES } from "../domain/cards/wifi";
-import type { Code } from "../domain/symbols/code";
+import { type Code, GS1_SEPARATOR } from "../domain/symbols/code";
 import type { SymbolFormat } from "../domain/symbols/formats";
 
 export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 200 };
@@ -111,7 +111,10 @@ const matchBytes = (pattern: RegExp) =>
 const createBytes = (maxLength: number, max = 0xff) =>
 	fc.uint8Array({ minLength: 1, maxLength, max, size: "max" });
 
-const gs1Bytes = matchBytes(/^10[0-9A-Za-z^!&/]{1,12}(\x1D21[0-9A-Z]{1,12})?$/);
+/** A batch number, and after a separator an optional serial number. */
+const gs1Bytes = matchBytes(/^10[0-9A-Za-z^!&/]{1,12}( 21[0-9A-Z]{1,12})?$/).map((bytes) =>
+	bytes.map((byte) => (byte === " ".charCodeAt(0) ? GS1_SEPARATOR.charCodeAt(0) : byte)),
+);
 
 /** Arbitrary bytes for each format that takes them, and GS1 data for each that has the flag. */
 export const CODE_ARBITRARIES: Record<string, fc.Arbitrary<Code>> = {

@@ -8,21 +8,28 @@ import { createAppStores } from "../stores/appStores";
 import { createDevState, createStorageValues, type InitialData } from "./initialData";
 import { createMemoryStorage } from "./memoryStorage";
 
-const STATE_MESSAGES = { deleted: "Deleted", locked: "Locked" };
-
 /** The real stores over in-memory storage and the fake launcher, without React. */
 export function createTestStores(data: InitialData = {}, billing?: Billing) {
-	const values = createStorageValues(data);
+	const { values, replicaValues } = createStorageValues(data);
 	const devStore = createDevStore(createMemoryStorage());
 	devStore.setState(createDevState(data));
 	const launcher = createFakeLauncher(devStore);
 	const services = {
 		storage: createFallibleStorage(createMemoryStorage(values), devStore),
+		replicaStorage: createFallibleStorage(createMemoryStorage(replicaValues), devStore),
 		widgetHost: launcher.host,
 		billing: billing ?? createFakeBilling(devStore),
 	};
 	/** Loads new stores from the same storage, as a new process does. */
-	const restartStores = () => createAppStores(services, () => STATE_MESSAGES);
+	const restartStores = () => createAppStores(services);
 	const readSnapshot = (): WidgetSnapshot => JSON.parse(devStore.getState().snapshotJson ?? "null");
-	return { ...restartStores(), values, devStore, launcher, restartStores, readSnapshot };
+	return {
+		...restartStores(),
+		values,
+		replicaValues,
+		devStore,
+		launcher,
+		restartStores,
+		readSnapshot,
+	};
 }

@@ -1,7 +1,8 @@
 import type { Card, CardAttributes, CardContent, CardMetadata } from "../domain/cards/cardSchema";
 import { createContentSymbol } from "../domain/cards/content";
 import { COLOR_PRESETS, getAccentColorAt } from "../domain/colors";
-import { type Entitlement, PRO_PRODUCT_ID } from "../domain/entitlement/entitlement";
+import { PRO_PRODUCT_ID } from "../domain/entitlement/entitlement";
+import type { Entitlement } from "../domain/entitlement/entitlementSchema";
 import { interpretScannedCode } from "../domain/scanning/scannedCode";
 import type { SymbolFormat } from "../domain/symbols/formats";
 import type { WidgetBinding } from "../domain/widgets/binding";

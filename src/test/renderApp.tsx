@@ -10,11 +10,14 @@ import { createMemoryStorage } from "./memoryStorage";
 export function createTestPhone(data: InitialData = {}): FakePhone {
 	const devStore = createDevStore(createMemoryStorage());
 	devStore.setState({ adMode: "none", ...createDevState(data) });
+	const { values, replicaValues } = createStorageValues(data);
 	return createFakePhone(devStore, {
-		storage: createMemoryStorage(createStorageValues(data)),
-		files: { saveJson: jest.fn(), pickFile: jest.fn() },
+		storage: createMemoryStorage(values),
+		replicaStorage: createMemoryStorage(replicaValues),
+		files: { saveText: jest.fn(async () => true), pickFile: jest.fn() },
 		clipboard: { readText: jest.fn(), writeText: jest.fn(async () => {}) },
 		getLanguageCodes: () => ["en"],
+		getRegionCode: () => "US",
 		createUuid: randomUUID,
 	});
 }
@@ -29,10 +32,9 @@ export function advanceTime(elapsedMs: number): Promise<void> {
 	return runAndSettle(() => {}, elapsedMs);
 }
 
-/** Renders the main root on fake timers. */
-export async function renderPhone(phone: FakePhone) {
+/** Renders the main root on fake timers. Without `runtime`, it starts a new process. */
+export async function renderPhone(phone: FakePhone, runtime = createAppRuntime(phone.services)) {
 	jest.useFakeTimers();
-	const runtime = createAppRuntime(phone.services);
 	render(<MainRoot runtime={runtime} />);
 	await advanceTime(0);
 	return { ...phone, ...runtime };

@@ -93,7 +93,7 @@ it.each([
 	[
 		"a lone surrogate",
 		{ type: "email", payload: { to: "a@example.com", body: "\uD83D" } },
-		{ reason: "brokenCharacter" },
+		{ reason: "invalidCodePoint" },
 	],
 	[
 		"a wrong check digit",

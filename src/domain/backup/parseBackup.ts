@@ -44,7 +44,7 @@ function parseJson(bytes: Uint8Array): unknown {
 function checkContent(card: CardRecord): Rejection | null {
 	const encodedValues = card.rawCode ? [] : Object.values(card.payload);
 	if (encodedValues.some((value) => LONE_SURROGATE.test(String(value)))) {
-		return { reason: "brokenCharacter" };
+		return { reason: "invalidCodePoint" };
 	}
 	let code: Code;
 	try {

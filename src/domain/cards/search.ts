@@ -3,6 +3,9 @@ import type { Card } from "./cardSchema";
 import { listCardValues } from "./description";
 import { removePasswords } from "./secrets";
 
+/** Fewer cards fit on a screen, where they are found faster by eye. */
+export const MIN_SEARCH_CARD_COUNT = 7;
+
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_EQUIVALENTS: Record<string, string> = {
 	ß: "ss",

@@ -14,7 +14,7 @@ it.each([
 
 it.each([
 	["empty text", "", "textRequired"],
-	["a lone surrogate", "Tea \ud83c", "brokenCharacter"],
+	["a lone surrogate", "Tea \ud83c", "invalidCodePoint"],
 	["a control character", "Tea\u0000", "controlCharacter"],
 	["2334 bytes", "茶".repeat(778), "tooLongToEncode"],
 	["1001 characters", "a".repeat(1001), "tooManyCharacters"],

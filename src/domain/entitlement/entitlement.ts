@@ -1,15 +1,6 @@
-import { z } from "zod";
+import type { Entitlement } from "./entitlementSchema";
 
 export const PRO_PRODUCT_ID = "codetile_pro";
-
-export const entitlementSchema = z.object({
-	isPro: z.boolean(),
-	productId: z.string(),
-	purchaseToken: z.string(),
-	verifiedAt: z.int(),
-});
-
-export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const FREE_ENTITLEMENT: Entitlement = {
 	isPro: false,

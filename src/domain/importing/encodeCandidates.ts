@@ -1,16 +1,14 @@
+import type { CardContent } from "../cards/cardSchema";
 import { createContentSymbol } from "../cards/content";
 import type { CodeSymbol } from "../symbols/symbol";
-import type { ImportCandidate } from "./importPlan";
 
 /** Long enough to amortise a timer, and short enough that the screen stays responsive. */
 const TIME_SLICE_MS = 80;
 
-export type EncodedCandidate = ImportCandidate & { symbol: CodeSymbol };
-
-export type EncodeResult = {
-	encodedCards: EncodedCandidate[];
+type EncodeResult<Candidate> = {
+	encodedCards: (Candidate & { symbol: CodeSymbol })[];
 	/** Content just above its format's capacity, which only the encoder can tell. */
-	tooLongCards: ImportCandidate[];
+	tooLongCards: Candidate[];
 };
 
 type EncodeOptions = { signal: AbortSignal; onProgress(processedCount: number): void };
@@ -19,18 +17,17 @@ type EncodeOptions = { signal: AbortSignal; onProgress(processedCount: number): 
  * Computes each candidate's symbol, yielding between time slices. Resolves to null if aborted.
  * No file supplies a symbol, because one could show content other than its card's.
  */
-export async function encodeCandidates(
-	candidates: ImportCandidate[],
+export async function encodeCandidates<Candidate extends CardContent>(
+	candidates: Candidate[],
 	{ signal, onProgress }: EncodeOptions,
-): Promise<EncodeResult | null> {
-	const result: EncodeResult = { encodedCards: [], tooLongCards: [] };
+): Promise<EncodeResult<Candidate> | null> {
+	const result: EncodeResult<Candidate> = { encodedCards: [], tooLongCards: [] };
 	let sliceStartTime = Date.now();
 	for (const [index, candidate] of candidates.entries()) {
 		if (signal.aborted) break;
 		const encoding = createContentSymbol(candidate);
-		const { hasNoBarcode: _hasNoBarcode, ...card } = candidate;
 		if (encoding.isTooLong) result.tooLongCards.push(candidate);
-		else result.encodedCards.push({ ...card, symbol: encoding.symbol });
+		else result.encodedCards.push({ ...candidate, symbol: encoding.symbol });
 
 		// Yielding after the last card too lets a Cancel that was tapped during it take effect.
 		if (Date.now() - sliceStartTime > TIME_SLICE_MS) {

@@ -37,7 +37,7 @@ export type Rejection =
 				| "unknownType"
 				| "duplicateId"
 				| "fieldTooLong"
-				| "brokenCharacter"
+				| "invalidCodePoint"
 				| "noCode"
 				| "wrongColumnCount"
 				| "spreadsheetNumber";

@@ -6,7 +6,7 @@ const MECARD_PREFIX = /^MECARD:/i;
 const MECARD_KEY = /^([A-Z-]+):/i;
 
 /** An optional group, the name, any parameters, and the value: "item1.TEL;TYPE=CELL:+1...". */
-const VCARD_LINE = /^(?:[\w-]+\.)?([\w-]+)([^:]*):(.*)$/;
+const VCARD_LINE = /^(?:[\w-]+\.)?([\w-]+)((?:;[^:]*)?):(.*)$/;
 
 function unescapeVcardText(value: string): string {
 	return value.replace(/\\(.)/g, (_match, character: string) =>

@@ -1,5 +1,5 @@
 import { FORMATS, type SymbolKind } from "./formats";
-import { type CodeSymbol, getModuleWidth } from "./symbol";
+import { type CodeSymbol, getModuleHeight, getModuleWidth } from "./symbol";
 
 /** Physical pixels. `offset` is the distance from the edge to the first column of modules. */
 export type SymbolLayout = { moduleSize: number; offset: number };
@@ -27,6 +27,12 @@ export function layOutSymbol(symbol: CodeSymbol, width: number): SymbolLayout | 
 	return moduleSize >= MIN_FRACTIONAL_MODULE_SIZES[symbol.kind]
 		? { moduleSize, offset: symbol.quietZoneX * moduleSize }
 		: layOutWholePixels(symbol, width);
+}
+
+/** The greatest width at which `symbol` fits in a box. A linear symbol takes any height. */
+export function fitSymbolWidth(symbol: CodeSymbol, maxWidth: number, maxHeight: number): number {
+	if (symbol.kind === "linear") return maxWidth;
+	return Math.min(maxWidth, (maxHeight * getModuleWidth(symbol)) / getModuleHeight(symbol));
 }
 
 /** The margin that keeps a square clear of its container's rounded corners. */

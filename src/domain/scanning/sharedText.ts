@@ -1,0 +1,15 @@
+import { encodeUtf8 } from "../bytes";
+import type { CardContent } from "../cards/cardSchema";
+import { parseCodeText } from "./parseCodeText";
+import { interpretCode } from "./scannedCode";
+
+/** The types whose fields can hold all of a text. Any other could drop part of it. */
+const VERBATIM_TYPES = ["url", "payment"];
+
+/** The content that an editor starts with for text from another app. Nothing of the text is lost. */
+export function interpretSharedText(text: string): CardContent {
+	const content = parseCodeText(text);
+	if (content && VERBATIM_TYPES.includes(content.type)) return content;
+	const outcome = content && interpretCode({ format: "QR", bytes: encodeUtf8(text), isGs1: false });
+	return outcome?.isAccepted ? outcome.content : { type: "text", payload: { text } };
+}
