@@ -1,17 +1,16 @@
 import type { ConfigurationProps } from "@modules/code-widget";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ScreenScope } from "@/components/ui/ScreenScope";
-import type { CardType } from "@/domain/cards/payload";
-import { getNominalDimensions } from "@/domain/widgets/widgetSize";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import type { CardType } from "@/domain/cards/cardSchema";
 import { CardEditorScreen } from "@/features/card-editor/CardEditorScreen";
 import { CardTypeScreen } from "@/features/card-type/CardTypeScreen";
 import { type UpgradeReason, UpgradeScreen } from "@/features/upgrade/UpgradeScreen";
 import { WidgetConfigurationScreen } from "@/features/widget-configuration/WidgetConfigurationScreen";
 import { useIsPro, useRemainingCardCount, useServices, useStores } from "@/stores/AppContext";
+import { ActivityScope } from "./ActivityScope";
 import { AppProviders } from "./AppProviders";
 import type { AppRuntime } from "./runtime";
-import { useIsActivityResumed } from "./useIsActivityResumed";
 
 type Step =
 	| { name: "cardChoice" | "cardType" }
@@ -19,45 +18,54 @@ type Step =
 	| { name: "upgrade"; reason: UpgradeReason };
 
 const CARD_CHOICE: Step = { name: "cardChoice" };
+const WIDGET_UPGRADE: Step = { name: "upgrade", reason: "widgetLimit" };
 
 /** A plain stack of steps: a second NavigationContainer would take Back presses from the first. */
 function ConfigurationFlow({ widgetId, sessionId, size, width, height }: ConfigurationProps) {
-	const { widgetHost, system } = useServices();
-	const { bindings } = useStores();
+	const { widgetHost } = useServices();
+	const { bindings, announcements } = useStores();
 	const isPro = useIsPro();
 	const canCreateCard = useRemainingCardCount() > 0;
-	const isResumed = useIsActivityResumed(sessionId);
-	const [selectedCardId, setSelectedCardId] = useState<string | null>(null);
-	const [stack, setStack] = useState<Step[]>(() =>
-		bindings.getState().canBind(widgetId)
-			? [CARD_CHOICE]
-			: [CARD_CHOICE, { name: "upgrade", reason: "widgetLimit" }],
+	const [{ isOverLimit, emptyBinding }] = useState(() => {
+		const { canBind, findEmptyBinding } = bindings.getState();
+		return { isOverLimit: !canBind(widgetId), emptyBinding: findEmptyBinding() };
+	});
+	const substitute = isOverLimit && !isPro ? emptyBinding : undefined;
+	const [steps, setSteps] = useState<Step[]>(
+		isOverLimit && !substitute ? [CARD_CHOICE, WIDGET_UPGRADE] : [CARD_CHOICE],
 	);
 
-	// A purchase continues the placement without another tap.
-	const steps = isPro ? stack.filter((step) => step.name !== "upgrade") : stack;
-	const pushStep = (step: Step) => setStack([...steps, step]);
-	const popStep = () => setStack(steps.slice(0, -1));
+	const pushStep = (step: Step) => setSteps([...steps, step]);
+	const popStep = () => setSteps(steps.slice(0, -1));
 	const finishConfiguration = (isConfirmed: boolean) =>
 		widgetHost.finishConfiguration(sessionId, isConfirmed);
+
+	// A purchase is confirmed, and the placement continues without another tap.
+	const isUpgraded = isPro && steps.at(-1)?.name === "upgrade";
+	useEffect(() => {
+		if (!isUpgraded) return;
+		announcements.getState().announce("purchased");
+		setSteps((current) => current.slice(0, -1));
+	}, [isUpgraded, announcements]);
 
 	function renderStep(step: Step) {
 		switch (step.name) {
 			case "cardChoice":
 				return (
 					<WidgetConfigurationScreen
-						widgetId={widgetId}
-						size={size}
-						dimensions={width > 0 && height > 0 ? { width, height } : getNominalDimensions(size)}
-						selectedCardId={selectedCardId}
-						onSelectCard={setSelectedCardId}
+						key={substitute?.widgetId}
+						widgetId={substitute?.widgetId ?? widgetId}
+						size={substitute?.size ?? size}
+						dimensions={!substitute && width > 0 && height > 0 ? { width, height } : undefined}
+						isSubstitute={substitute !== undefined}
 						onCreateCard={() =>
 							pushStep(
 								canCreateCard ? { name: "cardType" } : { name: "upgrade", reason: "cardLimit" },
 							)
 						}
-						onLimitReached={() => pushStep({ name: "upgrade", reason: "widgetLimit" })}
-						onFinish={finishConfiguration}
+						onUpgrade={() => pushStep(WIDGET_UPGRADE)}
+						// Filling the other widget cancels the placement of this one.
+						onFinish={(isConfirmed) => finishConfiguration(isConfirmed && !substitute)}
 					/>
 				);
 			case "cardType":
@@ -70,11 +78,8 @@ function ConfigurationFlow({ widgetId, sessionId, size, width, height }: Configu
 			case "cardEditor":
 				return (
 					<CardEditorScreen
-						type={step.type}
-						onSaved={(cardId) => {
-							setSelectedCardId(cardId);
-							setStack([CARD_CHOICE]);
-						}}
+						target={{ seed: { type: step.type } }}
+						onSaved={() => setSteps([CARD_CHOICE])}
 						onLimitReached={() => pushStep({ name: "upgrade", reason: "cardLimit" })}
 						onDeleted={popStep}
 						onClose={popStep}
@@ -84,7 +89,9 @@ function ConfigurationFlow({ widgetId, sessionId, size, width, height }: Configu
 				return (
 					<UpgradeScreen
 						reason={step.reason}
-						onClose={step.reason === "widgetLimit" ? () => finishConfiguration(false) : popStep}
+						onClose={
+							step === WIDGET_UPGRADE && !substitute ? () => finishConfiguration(false) : popStep
+						}
 						onContinue={popStep}
 					/>
 				);
@@ -96,9 +103,9 @@ function ConfigurationFlow({ widgetId, sessionId, size, width, height }: Configu
 		const isOnTop = step === steps.at(-1);
 		return (
 			<View key={step.name} style={isOnTop ? styles.step : styles.hiddenStep}>
-				<ScreenScope isVisible={isOnTop && isResumed} subscribeToBack={system.subscribeToBack}>
+				<ActivityScope sessionId={sessionId} isOnTop={isOnTop}>
 					{renderStep(step)}
-				</ScreenScope>
+				</ActivityScope>
 			</View>
 		);
 	});
@@ -111,7 +118,9 @@ export function ConfigurationRoot({
 	useEffect(runtime.start, []);
 	return (
 		<AppProviders runtime={runtime}>
-			<ConfigurationFlow {...props} />
+			<KeyboardProvider>
+				<ConfigurationFlow {...props} />
+			</KeyboardProvider>
 		</AppProviders>
 	);
 }

@@ -1,79 +1,46 @@
-import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ComponentType, type ReactNode, useEffect, useMemo } from "react";
-import { ScreenScope } from "@/components/ui/ScreenScope";
-import { useServices } from "@/stores/AppContext";
-import { useColors } from "@/theme/ThemeContext";
+import { useEffect, useState } from "react";
+import { ActivityScope } from "./ActivityScope";
 import { AppProviders } from "./AppProviders";
-import type { DeferredRouteName } from "./deferredRoutes";
-import type { RouteParams, RouteProps } from "./navigation";
+import { useLaunches } from "./launches";
+import { MainNavigator } from "./MainNavigator";
+import type { Route, RouteParams } from "./navigation";
 import type { AppRuntime } from "./runtime";
-import { CardListRoute, CardViewerRoute } from "./startupRoutes";
-import { useIsActivityResumed } from "./useIsActivityResumed";
-import { useWidgetLaunch } from "./useWidgetLaunch";
+import { ViewerHost } from "./ViewerHost";
 
-const Stack = createNativeStackNavigator<RouteParams>();
+const LIST_ROUTE: Route = { name: "cardList" };
 
-const DEFERRED_ROUTE_NAMES: DeferredRouteName[] = [
-	"cardType",
-	"cardEditor",
-	"cardOrder",
-	"scan",
-	"pinWidget",
-	"upgrade",
-	"settings",
-	"backupImport",
-	"widgetHelp",
-	"privacy",
-	"credits",
-];
+/**
+ * A cold widget tap shows the viewer alone, without evaluating navigation, gestures or keyboard
+ * handling. The navigator starts once the user goes anywhere else.
+ */
+type Content = { viewerParams: RouteParams["cardViewer"] } | { routes: Route[] };
 
-/** Evaluated on first navigation, so that a widget tap does not wait for these screens. */
-function loadDeferredRoute(name: DeferredRouteName): ComponentType<RouteProps<DeferredRouteName>> {
-	return require("./deferredRoutes").DEFERRED_ROUTES[name];
+function createContent(launchRoute: Route | null): Content {
+	if (launchRoute?.name === "cardViewer" && launchRoute.params)
+		return { viewerParams: launchRoute.params };
+	return { routes: launchRoute ? [LIST_ROUTE, launchRoute] : [LIST_ROUTE] };
 }
 
-function RouteScope({ children }: { children: ReactNode }) {
-	const { system } = useServices();
-	const isFocused = useIsFocused();
-	const isResumed = useIsActivityResumed(null);
-	return (
-		<ScreenScope isVisible={isFocused && isResumed} subscribeToBack={system.subscribeToBack}>
-			{children}
-		</ScreenScope>
-	);
-}
+function MainContent() {
+	const launches = useLaunches();
+	const [content, setContent] = useState(() => createContent(launches.consumeInitialRoute()));
+	const hasNavigator = "routes" in content;
 
-function MainNavigator() {
-	const { background } = useColors();
-	const { navigationRef, initialState } = useWidgetLaunch();
-	const theme = useMemo(
-		() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
-		[background],
-	);
+	useEffect(() => {
+		if (!hasNavigator) return launches.subscribe((route) => setContent(createContent(route)));
+	}, [launches, hasNavigator]);
+
+	if (hasNavigator) return <MainNavigator initialRoutes={content.routes} />;
+	const params = content.viewerParams;
 	return (
-		<NavigationContainer
-			ref={navigationRef}
-			initialState={initialState}
-			theme={theme}
-			documentTitle={{ enabled: false }}
-		>
-			<Stack.Navigator
-				screenOptions={{ headerShown: false }}
-				screenLayout={({ children }) => <RouteScope>{children}</RouteScope>}
-			>
-				<Stack.Screen name="cardList" component={CardListRoute} />
-				{/* No animation, so that the code scans on its first frame. */}
-				<Stack.Screen
-					name="cardViewer"
-					component={CardViewerRoute}
-					options={{ animation: "none" }}
-				/>
-				{DEFERRED_ROUTE_NAMES.map((name) => (
-					<Stack.Screen key={name} name={name} getComponent={() => loadDeferredRoute(name)} />
-				))}
-			</Stack.Navigator>
-		</NavigationContainer>
+		<ActivityScope sessionId={null} isOnTop>
+			<ViewerHost
+				key={params.launchId}
+				{...params}
+				onOpen={(route) => setContent({ routes: [{ name: "cardViewer", params }, route] })}
+				onClose={() => setContent(createContent(null))}
+			/>
+		</ActivityScope>
 	);
 }
 
@@ -81,7 +48,7 @@ export function MainRoot({ runtime }: { runtime: AppRuntime }) {
 	useEffect(runtime.start, []);
 	return (
 		<AppProviders runtime={runtime}>
-			<MainNavigator />
+			<MainContent />
 		</AppProviders>
 	);
 }

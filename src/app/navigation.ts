@@ -1,40 +1,62 @@
 import type { StackActionType } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { Card } from "@/domain/cards/card";
-import type { EditorTarget } from "@/features/card-editor/CardEditorScreen";
-import type { ScanSource } from "@/features/card-import/useScanFlow";
+import { getRemainingCardCount } from "@/domain/entitlement/limits";
+import type { WidgetSize } from "@/domain/widgets/widgetSize";
+import type { EditorTarget } from "@/features/card-editor/useEditorSession";
+import type { ScanSource } from "@/features/card-scan/useScanFlow";
 import type { UpgradeReason } from "@/features/upgrade/UpgradeScreen";
 import type { AppStores } from "@/stores/appStores";
 
 export type RouteParams = {
 	cardList: undefined;
-	cardViewer: { cardId: string; isFromWidget?: boolean };
+	/** `launchId` is set when a widget or a shortcut opened the card, and differs for each tap. */
+	cardViewer: { cardId: string; launchId?: number };
 	cardType: undefined;
 	cardEditor: EditorTarget;
 	cardOrder: undefined;
 	scan: { source: ScanSource };
+	fileImport: { isShared: true } | undefined;
 	pinWidget: { cardId?: string };
+	emptyWidget: { widgetId: number; size: WidgetSize; cardId?: string };
 	/** `next` replaces the route after a purchase. */
-	upgrade: { reason: UpgradeReason; next?: { name: "cardType" | "pinWidget"; cardId?: string } };
+	upgrade: { reason: UpgradeReason; next?: Route };
 	settings: undefined;
-	backupImport: undefined;
+	defaultColors: undefined;
 	widgetHelp: undefined;
 	privacy: undefined;
 	credits: undefined;
 };
 
-export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+export type RouteName = keyof RouteParams;
 
-type Navigation = RouteProps<keyof RouteParams>["navigation"];
+export type Route = { [Name in RouteName]: { name: Name; params?: RouteParams[Name] } }[RouteName];
 
-export function openPinWidget(
-	navigation: Pick<Navigation, "navigate">,
-	stores: AppStores,
-	cardId?: string,
-): void {
-	if (stores.bindings.getState().canBind(null)) navigation.navigate("pinWidget", { cardId });
-	else
-		navigation.navigate("upgrade", { reason: "widgetLimit", next: { name: "pinWidget", cardId } });
+export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+type Navigation = RouteProps<RouteName>["navigation"];
+
+/** The routes that only lead to a new card, and close with the screen that saves it. */
+const CREATION_ROUTE_NAMES: RouteName[] = ["cardType", "scan", "fileImport", "settings"];
+
+/** Returns `route`, or Upgrade and then `route` if the plan allows no further card. */
+export function requireCardSlot({ cards, entitlement }: AppStores, route: Route): Route {
+	const { isPro } = entitlement.getState().entitlement;
+	const canCreateCard = getRemainingCardCount(isPro, cards.getState().cards.length) > 0;
+	return canCreateCard ? route : { name: "upgrade", params: { reason: "cardLimit", next: route } };
+}
+
+/** Where "Add to home screen" leads: to a new widget, to an existing empty one, or to Upgrade. */
+export function getWidgetRoute({ bindings }: AppStores, cardId?: string): Route {
+	const { canBind, findEmptyBinding } = bindings.getState();
+	const pinRoute: Route = { name: "pinWidget", params: { cardId } };
+	if (canBind(null)) return pinRoute;
+	const emptyBinding = findEmptyBinding();
+	return emptyBinding
+		? {
+				name: "emptyWidget",
+				params: { widgetId: emptyBinding.widgetId, size: emptyBinding.size, cardId },
+			}
+		: { name: "upgrade", params: { reason: "widgetLimit", next: pinRoute } };
 }
 
 /** Removes the last `routeCount` routes. A widget tap can start a stack without the list. */
@@ -44,6 +66,15 @@ export function popRoutes(
 ): void {
 	if (navigation.getState().routes.length > routeCount) navigation.pop(routeCount);
 	else navigation.reset({ routes: [{ name: "cardList" }] });
+}
+
+/** Removes the top route and those that led to it. An editor that was open before them stays. */
+export function closeCreationFlow(
+	navigation: Pick<Navigation, "getState" | "pop" | "reset">,
+): void {
+	const lowerRoutes = navigation.getState().routes.slice(0, -1).reverse();
+	const flowLength = lowerRoutes.findIndex(({ name }) => !CREATION_ROUTE_NAMES.includes(name));
+	popRoutes(navigation, 1 + (flowLength < 0 ? lowerRoutes.length : flowLength));
 }
 
 /**
@@ -56,17 +87,4 @@ export function dispatchToRoute(
 	action: StackActionType,
 ): void {
 	navigation.dispatch({ ...action, source: routeKey, target: navigation.getState().key });
-}
-
-/** Returns to the card's editor if one is open, because a second one's save would be overwritten. */
-export function openEditor(
-	navigation: Pick<Navigation, "getState" | "navigate" | "pop">,
-	{ id, type }: Card,
-): void {
-	const { routes } = navigation.getState();
-	const editorIndex = routes.findIndex(
-		({ name, params }) => name === "cardEditor" && (params as EditorTarget).cardId === id,
-	);
-	if (editorIndex < 0) navigation.navigate("cardEditor", { cardId: id, type });
-	else navigation.pop(routes.length - 1 - editorIndex);
 }

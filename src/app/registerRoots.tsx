@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import type { ComponentType } from "react";
 import { AppRegistry } from "react-native";
 import type { AppServices } from "@/services/appServices";
+import { ConfigurationRoot } from "./ConfigurationRoot";
 import { MainRoot } from "./MainRoot";
 import { type AppRuntime, createAppRuntime } from "./runtime";
 
@@ -13,10 +14,7 @@ export function registerRoots(
 ): void {
 	const runtime = createAppRuntime(services);
 	registerRootComponent(() => <Root runtime={runtime} />);
-	AppRegistry.registerComponent(CONFIGURATION_COMPONENT_NAME, () => {
-		// Evaluated only when that Activity starts, because it includes the editor.
-		const { ConfigurationRoot } =
-			require("./ConfigurationRoot") as typeof import("./ConfigurationRoot");
-		return (props: ConfigurationProps) => <ConfigurationRoot runtime={runtime} {...props} />;
-	});
+	AppRegistry.registerComponent(CONFIGURATION_COMPONENT_NAME, () => (props: ConfigurationProps) => (
+		<ConfigurationRoot runtime={runtime} {...props} />
+	));
 }

@@ -1,6 +1,7 @@
-import { createI18n, selectLanguage } from "@/i18n/createI18n";
+import { createI18n, selectLanguage, setLanguage } from "@/i18n/createI18n";
 import type { AppServices } from "@/services/appServices";
 import { createAppStores } from "@/stores/appStores";
+import { createLaunches } from "./launches";
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
@@ -8,28 +9,28 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 export function createAppRuntime(services: AppServices) {
 	const { system, widgetHost } = services;
 	const i18n = createI18n(selectLanguage(system.getLanguageCodes()));
-	const stores = createAppStores(services, () => ({
-		deleted: i18n.t("widget.states.deleted"),
-		locked: i18n.t("widget.states.locked"),
-	}));
+	const stores = createAppStores(services);
 	let isStarted = false;
 
 	/** Catches up with what changed while the app was away: the language and removed widgets. */
 	function refreshFromSystem(): void {
-		const language = selectLanguage(system.getLanguageCodes());
-		if (language !== i18n.language) i18n.changeLanguage(language);
+		setLanguage(i18n, selectLanguage(system.getLanguageCodes()));
 		stores.bindings.getState().pruneBindings();
-		stores.widgets.getState().syncSnapshot();
+		stores.snapshot.getState().syncSnapshot();
+		stores.syncShortcuts();
 	}
 
 	/** Starts the work that the first frame does not wait for. Only the first call has an effect. */
 	function start(): void {
 		if (isStarted) return;
 		isStarted = true;
-		system.subscribeToForeground(() => system.isForeground() && refreshFromSystem());
+		system.subscribeToForeground(() => {
+			stores.drafts.getState().retryWrite();
+			if (system.isForeground()) refreshFromSystem();
+		});
 		widgetHost.addListener("onWidgetsRemoved", stores.bindings.getState().pruneBindings);
 		widgetHost.addListener("onWidgetPinned", ({ widgetId }) =>
-			stores.widgets.getState().completePin(widgetId),
+			stores.widgets.completePin(widgetId),
 		);
 		// The first write also restores the tap targets, which a force stop cancels.
 		refreshFromSystem();
@@ -39,5 +40,5 @@ export function createAppRuntime(services: AppServices) {
 		if (entitlement.isPro) restorePurchases();
 	}
 
-	return { services, stores, i18n, start };
+	return { services, stores, i18n, launches: createLaunches(services, stores), start };
 }

@@ -1,4 +1,4 @@
-/** The mark on a 32 x 32 grid. The header and the launcher icons are both drawn from it. */
+/** The mark on a 32 x 32 grid. The launcher icons are drawn from it. */
 export const LOGO = {
 	backgroundColor: "#0A6B57",
 	backgroundRadius: 9,

@@ -8,7 +8,9 @@ import { TextField } from "@/components/ui/TextField";
 import {
 	type CardColors,
 	COLOR_PRESETS,
+	findPresetName,
 	getColorAdvice,
+	PRESET_NAMES,
 	parseCardColors,
 	parseHexColor,
 } from "@/domain/colors";
@@ -16,7 +18,6 @@ import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
 import { ColorPaletteSheet } from "./ColorPaletteSheet";
 
-const PRESET_NAMES = Object.keys(COLOR_PRESETS) as (keyof typeof COLOR_PRESETS)[];
 const COLOR_FIELDS = ["fgColor", "bgColor"] as const;
 
 /** Fits "#RRGGBB" and its swatch at the default font scale. */
@@ -36,7 +37,7 @@ function PresetRow({ value, onChange }: ColorFieldsProps) {
 		<View role="radiogroup" aria-label={t("colors.presets")} style={styles.presets}>
 			{PRESET_NAMES.map((name) => {
 				const { fgColor, bgColor } = COLOR_PRESETS[name];
-				const isSelected = parsedColors?.fgColor === fgColor && parsedColors.bgColor === bgColor;
+				const isSelected = parsedColors !== null && findPresetName(parsedColors) === name;
 				return (
 					<ScalePressable
 						key={name}
@@ -90,6 +91,7 @@ export function ColorFields({ value, onChange }: ColorFieldsProps) {
 					error={color || editedField === field ? undefined : t("errors.colorInvalid")}
 					leading={swatch}
 					isMonospace
+					isLeftToRight
 					autoCapitalize="characters"
 					autoCorrect={false}
 					autoComplete="off"

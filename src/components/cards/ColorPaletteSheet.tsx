@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Sheet } from "@/components/ui/Sheet";
-import { BLACK, type CardColors, COLOR_PRESETS, isDarkColor, WHITE } from "@/domain/colors";
+import { type CardColors, COLOR_PRESETS, getContrastingColor } from "@/domain/colors";
 import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
 
 const { white, green, blue, purple, pink, yellow } = COLOR_PRESETS;
 
 /** Every code colour scans on every background. */
-const PALETTES = {
+const SWATCHES_BY_FIELD = {
 	fgColor: [
 		["black", white.fgColor],
 		["grey", "#44474D"],
@@ -56,7 +56,7 @@ export function ColorPaletteSheet({
 	return (
 		<Sheet title={title} onClose={onClose}>
 			<View role="radiogroup" aria-label={title} style={styles.grid}>
-				{PALETTES[field].map(([name, color]) => (
+				{SWATCHES_BY_FIELD[field].map(([name, color]) => (
 					<ScalePressable
 						key={name}
 						role="radio"
@@ -65,9 +65,7 @@ export function ColorPaletteSheet({
 						onPress={() => onSelect(color)}
 						style={[styles.swatch, { backgroundColor: color, borderColor }]}
 					>
-						{color === selectedColor && (
-							<Icon name="check" color={isDarkColor(color) ? WHITE : BLACK} />
-						)}
+						{color === selectedColor && <Icon name="check" color={getContrastingColor(color)} />}
 					</ScalePressable>
 				))}
 			</View>

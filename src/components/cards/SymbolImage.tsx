@@ -1,44 +1,69 @@
 import { type ReactNode, useMemo } from "react";
 import { PixelRatio, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { type CodeSymbol, isBarcode } from "@/domain/symbols/symbol";
+import { type CodeSymbol, getModuleHeight } from "@/domain/symbols/symbol";
 import { layOutSymbol } from "@/domain/symbols/symbolLayout";
 import { createSymbolPath } from "@/domain/symbols/symbolPath";
+
+type SymbolSvgProps = {
+	symbol: CodeSymbol;
+	color: string;
+	/** In dp. */
+	size: { width: number; height: number };
+	/** In columns and rows. */
+	viewBox: [x: number, y: number, width: number, height: number];
+};
+
+/** Stretches `viewBox` of the symbol's path over `size`. */
+export function SymbolSvg({ symbol, color, size, viewBox }: SymbolSvgProps) {
+	const path = useMemo(() => createSymbolPath(symbol), [symbol]);
+	return (
+		<View aria-hidden style={size}>
+			{/* Percentages, because react-native-svg truncates a numeric size to whole dp. */}
+			<Svg width="100%" height="100%" viewBox={viewBox.join(" ")} preserveAspectRatio="none">
+				<Path d={path} fill={color} />
+			</Svg>
+		</View>
+	);
+}
 
 type SymbolImageProps = {
 	symbol: CodeSymbol;
 	color: string;
 	/** In dp, quiet zone included. The parent paints the card's background behind it. */
 	width: number;
-	/** In dp. A QR code ignores it and is square. */
+	/** In dp. Only a linear symbol uses it; the others have their own height. */
 	barHeight: number;
+	/** Defaults to the drawing rule. */
+	layOut?: typeof layOutSymbol;
 	/** Shown when a module would be smaller than a pixel. */
 	fallback?: ReactNode;
 };
 
-/** Every code in the app is drawn here: tile, preview, viewer and shared image. */
-export function SymbolImage({ symbol, color, width, barHeight, fallback }: SymbolImageProps) {
-	const path = useMemo(() => createSymbolPath(symbol), [symbol]);
+/** Every code that has to scan is drawn here: preview, viewer and shared image. */
+export function SymbolImage(props: SymbolImageProps) {
+	const { symbol, color, width, barHeight, layOut = layOutSymbol, fallback } = props;
 	const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
-	const layout = layOutSymbol(symbol, pixelWidth);
+	const layout = layOut(symbol, pixelWidth);
 	if (!layout) return fallback;
 
-	// The view box is in modules, so its origin and extent apply the layout.
-	const origin = -layout.offset / layout.moduleSize;
-	const extent = pixelWidth / layout.moduleSize;
-	const viewBox = isBarcode(symbol)
-		? `${origin} 0 ${extent} 1`
-		: `${origin} ${origin} ${extent} ${extent}`;
-	const exactWidth = pixelWidth / PixelRatio.get();
+	const { moduleSize, offset } = layout;
+	const isLinear = symbol.kind === "linear";
+	const pixelHeight = isLinear
+		? PixelRatio.getPixelSizeForLayoutSize(barHeight)
+		: Math.round(getModuleHeight(symbol) * moduleSize);
+	const rowPixelHeight = isLinear ? pixelHeight : symbol.rowHeight * moduleSize;
 	return (
-		<View
-			aria-hidden
-			style={{ width: exactWidth, height: isBarcode(symbol) ? barHeight : exactWidth }}
-		>
-			{/* Percentages, because react-native-svg truncates a numeric size to whole dp. */}
-			<Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="none">
-				<Path d={path} fill={color} />
-			</Svg>
-		</View>
+		<SymbolSvg
+			symbol={symbol}
+			color={color}
+			size={{ width: pixelWidth / PixelRatio.get(), height: pixelHeight / PixelRatio.get() }}
+			viewBox={[
+				-offset / moduleSize,
+				(-symbol.quietZoneY * moduleSize) / rowPixelHeight,
+				pixelWidth / moduleSize,
+				pixelHeight / rowPixelHeight,
+			]}
+		/>
 	);
 }

@@ -57,15 +57,15 @@ export function Banner(props: BannerProps) {
 }
 
 const styles = StyleSheet.create({
-	banner: { alignSelf: "stretch", paddingLeft: 14, borderRadius: CORNER_RADIUS.control },
+	banner: { alignSelf: "stretch", paddingStart: 14, borderRadius: CORNER_RADIUS.control },
 	row: { flexDirection: "row", alignItems: "center", gap: 10 },
-	text: { flex: 1, gap: 2, paddingVertical: SIZES.gap, paddingRight: 10 },
+	text: { flex: 1, gap: 2, paddingVertical: SIZES.gap, paddingEnd: 10 },
 	aboveActions: { paddingBottom: 0 },
 	actions: {
 		flexDirection: "row",
 		flexWrap: "wrap",
 		justifyContent: "flex-end",
-		paddingRight: 8,
+		paddingEnd: 8,
 		columnGap: 8,
 	},
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { CORNER_RADIUS } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
-import { ICONS, type IconName } from "./icons";
+import { useIsRightToLeft } from "./direction";
+import { DIRECTIONAL_ICONS, ICONS, type IconName } from "./icons";
 
 type IconProps = { name: IconName; size?: number; color?: string };
 
@@ -9,8 +10,9 @@ type IconProps = { name: IconName; size?: number; color?: string };
 export function Icon({ name, size = 20, color }: IconProps) {
 	const colors = useColors();
 	const Glyph = ICONS[name];
+	const isMirrored = useIsRightToLeft() && DIRECTIONAL_ICONS.includes(name);
 	return (
-		<View aria-hidden>
+		<View aria-hidden style={isMirrored && styles.mirrored}>
 			<Glyph size={size} color={color ?? colors.textPrimary} strokeWidth={1.9} />
 		</View>
 	);
@@ -33,4 +35,7 @@ export function IconBox({ name, size = 38, isAccented = false }: IconBoxProps) {
 	);
 }
 
-const styles = StyleSheet.create({ box: { alignItems: "center", justifyContent: "center" } });
+const styles = StyleSheet.create({
+	box: { alignItems: "center", justifyContent: "center" },
+	mirrored: { transform: [{ scaleX: -1 }] },
+});

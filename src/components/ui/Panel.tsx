@@ -56,6 +56,8 @@ export type RowContentProps = {
 	trailing?: ReactNode;
 	/** Limits each line of text, for content that the user wrote. */
 	isSingleLine?: boolean;
+	/** The subtitle is a number or an address. */
+	isSubtitleLeftToRight?: boolean;
 };
 
 export function RowContent({
@@ -65,6 +67,7 @@ export function RowContent({
 	leading,
 	trailing,
 	isSingleLine,
+	isSubtitleLeftToRight,
 }: RowContentProps) {
 	const numberOfLines = isSingleLine ? 1 : undefined;
 	return (
@@ -75,7 +78,12 @@ export function RowContent({
 					{title}
 				</Text>
 				{!!subtitle && (
-					<Text variant="caption" tone="textSecondary" numberOfLines={numberOfLines}>
+					<Text
+						variant="caption"
+						tone="textSecondary"
+						numberOfLines={numberOfLines}
+						isLeftToRight={isSubtitleLeftToRight}
+					>
 						{subtitle}
 					</Text>
 				)}

@@ -2,10 +2,10 @@ import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZES } from "@/theme/metrics";
 import { useColors, useIsDarkTheme } from "@/theme/ThemeContext";
+import { useIsRightToLeft } from "./direction";
 import { useIsScreenVisible } from "./ScreenScope";
 
 type ScreenProps = {
@@ -20,15 +20,12 @@ export function Screen({ background, children }: ScreenProps) {
 	const isVisible = useIsScreenVisible();
 	const isDarkTheme = useIsDarkTheme();
 	const { top, left, right } = useSafeAreaInsets();
+	// Android reads a left padding as a start padding, so the physical insets are mapped here.
+	const [paddingStart, paddingEnd] = useIsRightToLeft() ? [right, left] : [left, right];
 	const backgroundColor = background?.color ?? colors.background;
 	const barStyle = (background?.isDark ?? isDarkTheme) ? "light" : "dark";
 	return (
-		<View
-			style={[
-				styles.fill,
-				{ backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },
-			]}
-		>
+		<View style={[styles.fill, { backgroundColor, paddingTop: top, paddingStart, paddingEnd }]}>
 			{/* Remounting applies the style again: a call made without a current Activity is dropped. */}
 			<StatusBar key={String(isVisible)} style={barStyle} />
 			<NavigationBar style={barStyle} />
@@ -41,30 +38,23 @@ export function useBottomPadding(): number {
 	return useSafeAreaInsets().bottom + SIZES.screenMargin;
 }
 
-type ScreenBodyProps = {
-	hasFooter?: boolean;
-	/** The window is not resized for the keyboard, so the body has to scroll a focused field into view. */
-	hasTextFields?: boolean;
-	children: ReactNode;
-};
-
 export function ScreenBody({
 	hasFooter = false,
-	hasTextFields = false,
 	children,
-}: ScreenBodyProps) {
+}: {
+	hasFooter?: boolean;
+	children: ReactNode;
+}) {
 	const bottomPadding = useBottomPadding();
 	const paddingBottom = hasFooter ? SIZES.gap : bottomPadding;
-	const Container = hasTextFields ? KeyboardAwareScrollView : ScrollView;
 	return (
-		<Container
-			{...(hasTextFields && { bottomOffset: SIZES.touchTarget })}
+		<ScrollView
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[screenStyles.column, styles.body, { paddingBottom }]}
 		>
 			{children}
-		</Container>
+		</ScrollView>
 	);
 }
 

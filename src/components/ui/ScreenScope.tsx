@@ -10,10 +10,11 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 
+type BackHandler = () => void;
+
 type ScreenScopeValue = {
 	isVisible: boolean;
-	/** The last handler receives Back. */
-	backHandlers: (() => void)[];
+	setBackHandlers(update: (handlers: BackHandler[]) => BackHandler[]): void;
 	setSheetCount(update: (count: number) => number): void;
 };
 
@@ -31,21 +32,18 @@ type ScreenScopeProps = {
  * Back handlers, and a widget tap can put the viewer above a screen whose sheet is open.
  */
 export function ScreenScope({ isVisible, subscribeToBack, children }: ScreenScopeProps) {
-	const [backHandlers] = useState<(() => void)[]>([]);
+	const [backHandlers, setBackHandlers] = useState<BackHandler[]>([]);
 	const [sheetCount, setSheetCount] = useState(0);
-	const value = useMemo(
-		() => ({ isVisible, backHandlers, setSheetCount }),
-		[isVisible, backHandlers],
-	);
+	const value = useMemo(() => ({ isVisible, setBackHandlers, setSheetCount }), [isVisible]);
+	const latestHandler = backHandlers.at(-1);
 
 	useEffect(() => {
-		if (!isVisible) return;
+		if (!isVisible || !latestHandler) return;
 		return subscribeToBack(() => {
-			const handler = backHandlers.at(-1);
-			handler?.();
-			return handler !== undefined;
+			latestHandler();
+			return true;
 		});
-	}, [isVisible, subscribeToBack, backHandlers]);
+	}, [isVisible, subscribeToBack, latestHandler]);
 
 	return (
 		<ScreenScopeContext value={value}>
@@ -69,17 +67,16 @@ export function useIsScreenVisible(): boolean {
 	return useContext(ScreenScopeContext)?.isVisible ?? true;
 }
 
-/** Handles Android's Back while the caller is mounted. The most recently mounted caller wins. */
-export function useBackHandler(onBack: () => void): void {
-	const { backHandlers } = useScreenScope();
+/** Handles Android's Back while the caller is mounted and `isEnabled`. The latest to become so wins. */
+export function useBackHandler(onBack: () => void, isEnabled = true): void {
+	const { setBackHandlers } = useScreenScope();
 	const handleBack = useEffectEvent(onBack);
 	useEffect(() => {
+		if (!isEnabled) return;
 		const handler = () => handleBack();
-		backHandlers.push(handler);
-		return () => {
-			backHandlers.splice(backHandlers.indexOf(handler), 1);
-		};
-	}, [backHandlers]);
+		setBackHandlers((handlers) => [...handlers, handler]);
+		return () => setBackHandlers((handlers) => handlers.filter((other) => other !== handler));
+	}, [setBackHandlers, isEnabled]);
 }
 
 /** Hides the screen's content from TalkBack while the caller is mounted. */

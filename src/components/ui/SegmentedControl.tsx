@@ -4,8 +4,6 @@ import { useColors, useIsDarkTheme } from "@/theme/ThemeContext";
 import { ScalePressable } from "./ScalePressable";
 import { Text } from "./Text";
 
-/** Further options go on a second row. */
-const FIRST_ROW_LENGTH = 3;
 const TRACK_PADDING = 3;
 
 type SegmentedControlProps<Value> = {
@@ -48,16 +46,19 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 			aria-label={label}
 			style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
 		>
-			<View style={styles.row}>{options.slice(0, FIRST_ROW_LENGTH).map(renderOption)}</View>
-			<View style={styles.row}>{options.slice(FIRST_ROW_LENGTH).map(renderOption)}</View>
+			{options.map(renderOption)}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	track: { padding: TRACK_PADDING, borderRadius: CORNER_RADIUS.control },
 	// At a large font scale the options wrap instead of clipping.
-	row: { flexDirection: "row", flexWrap: "wrap" },
+	track: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		padding: TRACK_PADDING,
+		borderRadius: CORNER_RADIUS.control,
+	},
 	option: {
 		flexGrow: 1,
 		minWidth: "22%",

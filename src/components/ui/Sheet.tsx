@@ -7,16 +7,22 @@ import BottomSheet, {
 import { Portal } from "@gorhom/portal";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
-import { STATE_TIMING } from "@/theme/motion";
+import { STATE_DURATION_MS } from "@/theme/motion";
 import { useColors } from "@/theme/ThemeContext";
 import { Button } from "./Button";
 import { useBottomPadding } from "./Screen";
 import { useBackHandler, useModalFocus } from "./ScreenScope";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
+import { useWindowArea } from "./windowArea";
+
+// Reanimated skips the animation when the system's reduced-motion setting is on.
+const TIMING = { duration: STATE_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 // The library's default parts carry English-only labels and the role of a slider.
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -53,7 +59,7 @@ type SheetProps = {
 	/** The label of the last button, which closes the sheet. */
 	closeLabel?: string;
 	onClose(): void;
-	children: ReactNode;
+	children?: ReactNode;
 };
 
 /**
@@ -64,14 +70,18 @@ export function Sheet({ title, message, illustration, closeLabel, onClose, child
 	const { t } = useTranslation();
 	const sheetRef = useRef<BottomSheet>(null);
 	const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-	const topInset = useSafeAreaInsets().top + SIZES.screenMargin;
+	const { top, left, right } = useSafeAreaInsets();
 	const paddingBottom = useBottomPadding();
-	const marginHorizontal = Math.max(0, (useWindowDimensions().width - SIZES.maxContentWidth) / 2);
+	const marginHorizontal = Math.max(
+		left,
+		right,
+		(useWindowArea().width - SIZES.maxContentWidth) / 2,
+	);
 
 	// The sheet ignores close() until it has been laid out, so a timer ends it in any case.
 	function closeSheet() {
 		sheetRef.current?.close();
-		closeTimerRef.current ??= setTimeout(onClose, STATE_TIMING.duration);
+		closeTimerRef.current ??= setTimeout(onClose, STATE_DURATION_MS);
 	}
 
 	useBackHandler(closeSheet);
@@ -84,42 +94,44 @@ export function Sheet({ title, message, illustration, closeLabel, onClose, child
 
 	return (
 		<Portal>
-			<BottomSheet
-				ref={sheetRef}
-				enablePanDownToClose
-				onClose={onClose}
-				topInset={topInset}
-				animationConfigs={STATE_TIMING}
-				backdropComponent={Backdrop}
-				backgroundComponent={Background}
-				handleComponent={Handle}
-				accessible={false}
-				accessibilityRole={null}
-				accessibilityLabel={null}
-				style={{ marginHorizontal }}
-			>
-				<BottomSheetScrollView>
-					<View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
-						<View style={styles.heading}>
-							{illustration}
-							<Text role="heading" variant="heading" isCentered>
-								{title}
-							</Text>
-							{message && (
-								<Text tone="textSecondary" isCentered>
-									{message}
+			<GestureHandlerRootView style={StyleSheet.absoluteFill}>
+				<BottomSheet
+					ref={sheetRef}
+					enablePanDownToClose
+					onClose={onClose}
+					topInset={top + SIZES.screenMargin}
+					animationConfigs={TIMING}
+					backdropComponent={Backdrop}
+					backgroundComponent={Background}
+					handleComponent={Handle}
+					accessible={false}
+					accessibilityRole={null}
+					accessibilityLabel={null}
+					style={{ marginHorizontal }}
+				>
+					<BottomSheetScrollView>
+						<View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+							<View style={styles.heading}>
+								{illustration}
+								<Text role="heading" variant="heading" isCentered>
+									{title}
 								</Text>
-							)}
+								{message && (
+									<Text tone="textSecondary" isCentered>
+										{message}
+									</Text>
+								)}
+							</View>
+							{children}
+							<Button
+								label={closeLabel ?? t("common.cancel")}
+								variant="secondary"
+								onPress={closeSheet}
+							/>
 						</View>
-						{children}
-						<Button
-							label={closeLabel ?? t("common.cancel")}
-							variant="secondary"
-							onPress={closeSheet}
-						/>
-					</View>
-				</BottomSheetScrollView>
-			</BottomSheet>
+					</BottomSheetScrollView>
+				</BottomSheet>
+			</GestureHandlerRootView>
 		</Portal>
 	);
 }

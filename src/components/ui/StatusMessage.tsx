@@ -6,7 +6,11 @@ import { IconBox } from "./Icon";
 import type { IconName } from "./icons";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
-import { useIsShortWindow } from "./windowClasses";
+import { useWindowArea } from "./windowArea";
+
+// In dp at the default font scale. The graphic and the spacing give way before the text and buttons.
+const MIN_GRAPHIC_HEIGHT = 480;
+const MIN_RAISED_HEIGHT = 680;
 
 type StatusMessageProps = {
 	title: string;
@@ -26,12 +30,12 @@ export function StatusMessage({
 	illustration,
 	children,
 }: StatusMessageProps) {
-	const isShortWindow = useIsShortWindow();
+	const { height, fontScale } = useWindowArea();
 	const graphic = icon ? <IconBox name={icon} size={64} /> : illustration;
 	useAnnouncement(title);
 	return (
-		<View style={[styles.container, !isShortWindow && styles.raised]}>
-			{!isShortWindow && <View style={styles.graphic}>{graphic}</View>}
+		<View style={[styles.container, height / fontScale >= MIN_RAISED_HEIGHT && styles.raised]}>
+			{height / fontScale >= MIN_GRAPHIC_HEIGHT && <View style={styles.graphic}>{graphic}</View>}
 			<Text role="heading" variant="heading" isCentered>
 				{title}
 			</Text>
@@ -45,9 +49,16 @@ export function StatusMessage({
 	);
 }
 
-export function LoadingMessage({ title }: { title: string }) {
+export function LoadingMessage({
+	title,
+	children,
+}: Pick<StatusMessageProps, "title" | "children">) {
 	const indicator = <ActivityIndicator aria-hidden size="large" color={useColors().accent} />;
-	return <StatusMessage illustration={indicator} title={title} />;
+	return (
+		<StatusMessage illustration={indicator} title={title}>
+			{children}
+		</StatusMessage>
+	);
 }
 
 const styles = StyleSheet.create({

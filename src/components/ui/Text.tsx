@@ -2,21 +2,27 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import type { ColorToken } from "@/theme/colors";
 import { useColors } from "@/theme/ThemeContext";
 import { TEXT_VARIANTS, type TextVariant } from "@/theme/typography";
+import { isolateLeftToRight, useIsRightToLeft } from "./direction";
 
 type TextProps = NativeTextProps & {
 	variant?: TextVariant;
 	tone?: ColorToken;
 	isCentered?: boolean;
+	/** For a number, an address or a password, which reads from the left in every language. */
+	isLeftToRight?: boolean;
 };
 
 export function Text({
 	variant = "body",
 	tone = "textPrimary",
 	isCentered,
+	isLeftToRight,
 	style,
+	children,
 	...props
 }: TextProps) {
 	const color = useColors()[tone];
+	const isIsolated = useIsRightToLeft() && isLeftToRight && typeof children === "string";
 	return (
 		<NativeText
 			{...props}
@@ -26,7 +32,9 @@ export function Text({
 				isCentered ? styles.centered : styles.start,
 				style,
 			]}
-		/>
+		>
+			{isIsolated ? isolateLeftToRight(children) : children}
+		</NativeText>
 	);
 }
 
@@ -39,7 +47,7 @@ export function SectionLabel({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
-	// Without this, a right-to-left name would align apart from the lines around it.
+	// Android reads "left" as the layout's start. Without it, each text aligns by its own script.
 	start: { textAlign: "left" },
 	centered: { textAlign: "center" },
 	sectionLabel: { marginTop: 8, paddingHorizontal: 4 },

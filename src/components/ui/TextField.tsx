@@ -12,8 +12,10 @@ export type TextFieldProps = Omit<TextInputProps, "style"> & {
 	label: string;
 	/** Follows the label in a lighter tone, such as "optional". */
 	labelSuffix?: string;
-	/** For a field whose placeholder repeats the label. */
-	isLabelHidden?: boolean;
+	/** A search field is rounded, and its placeholder stands for the label. */
+	variant?: "labelled" | "search";
+	/** For a number, an address or a password, which is typed from the left in every language. */
+	isLeftToRight?: boolean;
 	isMonospace?: boolean;
 	error?: string;
 	leading?: ReactNode;
@@ -50,7 +52,8 @@ export function TextField(props: TextFieldProps) {
 	const {
 		label,
 		labelSuffix,
-		isLabelHidden,
+		variant = "labelled",
+		isLeftToRight,
 		isMonospace,
 		error,
 		leading,
@@ -69,8 +72,8 @@ export function TextField(props: TextFieldProps) {
 	};
 	return (
 		<View style={styles.field}>
-			{!isLabelHidden && <FieldLabel label={label} suffix={labelSuffix} />}
-			<View style={[styles.box, boxStyle]}>
+			{variant === "labelled" && <FieldLabel label={label} suffix={labelSuffix} />}
+			<View style={[styles.box, boxStyle, variant === "search" && styles.searchBox]}>
 				<View style={styles.inputRow}>
 					{leading}
 					<TextInput
@@ -90,6 +93,7 @@ export function TextField(props: TextFieldProps) {
 							isMonospace && styles.monospace,
 							inputProps.multiline && styles.multiline,
 							leading !== undefined && styles.afterLeading,
+							isLeftToRight && { direction: "ltr" },
 						]}
 					/>
 					{trailing}
@@ -110,18 +114,20 @@ const styles = StyleSheet.create({
 		outlineWidth: 1,
 		outlineStyle: "solid",
 	},
+	searchBox: { borderRadius: SIZES.input / 2 },
 	inputRow: { flexDirection: "row", alignItems: "center" },
 	input: {
 		...TEXT_VARIANTS.input,
 		flex: 1,
 		minWidth: 0,
 		minHeight: SIZES.input - 2,
-		paddingHorizontal: 16,
+		paddingStart: 16,
+		paddingEnd: 16,
 		paddingVertical: 8,
 		outlineWidth: 0,
 		outlineStyle: "solid",
 	},
-	afterLeading: { paddingLeft: 0, paddingRight: 4 },
+	afterLeading: { paddingStart: 0, paddingEnd: 4 },
 	monospace: { fontFamily: FONT_FAMILIES.mono, fontSize: 16 },
 	multiline: { minHeight: 112, maxHeight: 176, paddingTop: 14, textAlignVertical: "top" },
 	message: { flexDirection: "row", gap: 6, paddingHorizontal: 4 },

@@ -1,12 +1,12 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
+import { AccessibilityInfo, Animated, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BOX_SHADOWS, CORNER_RADIUS, SIZES } from "@/theme/metrics";
-import { STATE_TIMING } from "@/theme/motion";
+import { STATE_DURATION_MS } from "@/theme/motion";
 import { useColors } from "@/theme/ThemeContext";
 import { screenStyles } from "./Screen";
 import { Text } from "./Text";
+import { useAnimatedProgress } from "./useAnimatedProgress";
 
 const TOAST_DURATION_MS = 4000;
 
@@ -19,9 +19,23 @@ export function useToast(): (message: string) => void {
 	return useContext(ToastContext);
 }
 
-export function ToastProvider({ children }: { children: ReactNode }) {
-	const colors = useColors();
+function Toast({ message }: { message: string }) {
+	const backgroundColor = useColors().textPrimary;
 	const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+	const [opacity, animateTo] = useAnimatedProgress(0, STATE_DURATION_MS);
+	useEffect(() => void animateTo(1), [animateTo]);
+	return (
+		<View style={[screenStyles.column, styles.container, { bottom }]}>
+			<Animated.View role="alert" style={[styles.toast, { backgroundColor, opacity }]}>
+				<Text variant="compactButton" tone="background" isCentered>
+					{message}
+				</Text>
+			</Animated.View>
+		</View>
+	);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
 	// An object, so that repeating a message restarts its timer.
 	const [toast, setToast] = useState<{ message: string } | null>(null);
 
@@ -39,19 +53,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 	return (
 		<ToastContext value={showToast}>
 			{children}
-			{toast && (
-				<View style={[screenStyles.column, styles.container, { bottom }]}>
-					<Animated.View
-						role="alert"
-						entering={FadeIn.duration(STATE_TIMING.duration)}
-						style={[styles.toast, { backgroundColor: colors.textPrimary }]}
-					>
-						<Text variant="compactButton" tone="background" isCentered>
-							{toast.message}
-						</Text>
-					</Animated.View>
-				</View>
-			)}
+			{toast && <Toast message={toast.message} />}
 		</ToastContext>
 	);
 }

@@ -1,8 +1,10 @@
-import { Pressable, StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-import { STATE_TIMING } from "@/theme/motion";
+import { useEffect } from "react";
+import { Animated, Pressable, StyleSheet, View } from "react-native";
+import { STATE_DURATION_MS } from "@/theme/motion";
 import { useColors } from "@/theme/ThemeContext";
+import { useIsRightToLeft } from "./direction";
 import { RowContent, type RowContentProps } from "./Panel";
+import { useAnimatedProgress } from "./useAnimatedProgress";
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
@@ -16,9 +18,10 @@ type ToggleRowProps = Pick<RowContentProps, "title" | "subtitle" | "icon"> & {
 /** The whole row is the switch, so that it is one large target and one TalkBack stop. */
 export function ToggleRow({ isOn, onChange, ...content }: ToggleRowProps) {
 	const colors = useColors();
-	const thumbStyle = useAnimatedStyle(() => ({
-		transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, STATE_TIMING) }],
-	}));
+	const travel = useIsRightToLeft() ? -THUMB_TRAVEL : THUMB_TRAVEL;
+	const [progress, animateTo] = useAnimatedProgress(Number(isOn), STATE_DURATION_MS);
+	useEffect(() => void animateTo(Number(isOn)), [isOn, animateTo]);
+	const thumbStyle = { transform: [{ translateX: Animated.multiply(progress, travel) }] };
 	const thumbColor = isOn ? colors.onAccent : colors.surface;
 	const track = (
 		<View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.borderStrong }]}>

@@ -1,19 +1,26 @@
 import ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
 import ArrowUpDownIcon from "lucide-react-native/icons/arrow-up-down";
+import ArrowUpToLineIcon from "lucide-react-native/icons/arrow-up-to-line";
 import BarcodeIcon from "lucide-react-native/icons/barcode";
 import BlendIcon from "lucide-react-native/icons/blend";
 import CameraOffIcon from "lucide-react-native/icons/camera-off";
 import CheckIcon from "lucide-react-native/icons/check";
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import ChevronUpIcon from "lucide-react-native/icons/chevron-up";
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-mark";
 import ClipboardPasteIcon from "lucide-react-native/icons/clipboard-paste";
+import ClockIcon from "lucide-react-native/icons/clock";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import CopyIcon from "lucide-react-native/icons/copy";
 import DownloadIcon from "lucide-react-native/icons/download";
+import EllipsisVerticalIcon from "lucide-react-native/icons/ellipsis-vertical";
 import EyeIcon from "lucide-react-native/icons/eye";
 import EyeOffIcon from "lucide-react-native/icons/eye-off";
 import FilePenIcon from "lucide-react-native/icons/file-pen";
+import FileTextIcon from "lucide-react-native/icons/file-text";
 import FileXIcon from "lucide-react-native/icons/file-x";
 import FlashlightIcon from "lucide-react-native/icons/flashlight";
 import GripVerticalIcon from "lucide-react-native/icons/grip-vertical";
@@ -26,10 +33,13 @@ import LinkIcon from "lucide-react-native/icons/link";
 import LockIcon from "lucide-react-native/icons/lock";
 import MailIcon from "lucide-react-native/icons/mail";
 import Maximize2Icon from "lucide-react-native/icons/maximize-2";
+import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
+import PaletteIcon from "lucide-react-native/icons/palette";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import PhoneIcon from "lucide-react-native/icons/phone";
 import PinIcon from "lucide-react-native/icons/pin";
 import PlusIcon from "lucide-react-native/icons/plus";
+import PrinterIcon from "lucide-react-native/icons/printer";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
 import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
@@ -42,6 +52,7 @@ import Share2Icon from "lucide-react-native/icons/share-2";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import SparklesIcon from "lucide-react-native/icons/sparkles";
 import SquareDashedIcon from "lucide-react-native/icons/square-dashed";
+import TicketIcon from "lucide-react-native/icons/ticket";
 import Trash2Icon from "lucide-react-native/icons/trash-2";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import TypeIcon from "lucide-react-native/icons/type";
@@ -55,13 +66,16 @@ import XIcon from "lucide-react-native/icons/x";
 export const ICONS = {
 	add: PlusIcon,
 	back: ArrowLeftIcon,
-	barcode: BarcodeIcon,
 	backup: DownloadIcon,
+	barcode: BarcodeIcon,
 	cameraOff: CameraOffIcon,
 	cards: LayersIcon,
 	check: CheckIcon,
 	chevron: ChevronRightIcon,
+	chevronDown: ChevronDownIcon,
+	chevronUp: ChevronUpIcon,
 	close: XIcon,
+	confirmed: CircleCheckIcon,
 	contact: UserIcon,
 	copy: CopyIcon,
 	credits: HeartIcon,
@@ -73,6 +87,7 @@ export const ICONS = {
 	email: MailIcon,
 	error: CircleAlertIcon,
 	expand: Maximize2Icon,
+	file: FileTextIcon,
 	fileError: FileXIcon,
 	haptics: VibrateIcon,
 	help: CircleQuestionMarkIcon,
@@ -80,13 +95,19 @@ export const ICONS = {
 	importFile: UploadIcon,
 	info: InfoIcon,
 	lock: LockIcon,
+	menu: EllipsisVerticalIcon,
+	moveToTop: ArrowUpToLineIcon,
 	noResults: SearchXIcon,
+	note: NotebookPenIcon,
 	offline: CloudOffIcon,
+	palette: PaletteIcon,
 	paste: ClipboardPasteIcon,
 	payment: WalletIcon,
+	pending: ClockIcon,
 	phone: PhoneIcon,
 	photo: ImageIcon,
 	pin: PinIcon,
+	print: PrinterIcon,
 	privacy: ShieldCheckIcon,
 	pro: SparklesIcon,
 	qrCode: QrCodeIcon,
@@ -100,6 +121,7 @@ export const ICONS = {
 	share: Share2Icon,
 	show: EyeIcon,
 	text: TypeIcon,
+	ticket: TicketIcon,
 	torch: FlashlightIcon,
 	transparency: BlendIcon,
 	url: LinkIcon,
@@ -109,3 +131,6 @@ export const ICONS = {
 };
 
 export type IconName = keyof typeof ICONS;
+
+/** These point along the reading direction, so they are mirrored in a right-to-left language. */
+export const DIRECTIONAL_ICONS: IconName[] = ["back", "chevron"];

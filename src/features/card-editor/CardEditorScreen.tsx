@@ -1,140 +1,144 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { ColorFields } from "@/components/cards/ColorFields";
+import { Banner } from "@/components/ui/Banner";
+import { FormPage } from "@/components/ui/FormPage";
 import { IconButton } from "@/components/ui/IconButton";
-import { Screen, screenStyles } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { SectionLabel } from "@/components/ui/Text";
-import { useToast } from "@/components/ui/Toast";
-import type { CardInput } from "@/domain/cards/cardInput";
-import type { CardType } from "@/domain/cards/payload";
-import { useCard, useHaptics, useServices, useSettings, useStores } from "@/stores/AppContext";
-import { SIZES } from "@/theme/metrics";
-import { EditorFooter } from "./EditorFooter";
+import { useWriteFeedback } from "@/components/useWriteFeedback";
+import { useHaptics, useRemainingCardCount, useStores } from "@/stores/AppContext";
+import { EditorFooter, type SaveFailure } from "./EditorFooter";
+import { EditorForm } from "./EditorForm";
 import { DeleteSheet, DiscardSheet } from "./EditorSheets";
-import { FormFieldList } from "./FormFieldList";
-import { type FieldName, FORMS, NAME_FIELD } from "./forms";
-import { PreviewPanel } from "./PreviewPanel";
+import { ColorsPage, ExtrasPage } from "./EditorSubpages";
 import { useCardForm } from "./useCardForm";
 import { useDraftPersistence } from "./useDraftPersistence";
+import { type EditorTarget, useEditorSession } from "./useEditorSession";
 
-/** Leaves the focused field's error line visible above the footer. */
-const MESSAGE_CLEARANCE = 48;
-
-export type EditorTarget = {
-	type: CardType;
-	/** Absent for a new card. */
-	cardId?: string;
-	/** Scanned values to start with. Without them, the editor continues any draft of the card. */
-	input?: Partial<CardInput>;
-};
-
-type CardEditorScreenProps = EditorTarget & {
+type CardEditorScreenProps = {
+	target: EditorTarget;
 	onClose(): void;
 	onSaved(cardId: string): void;
-	onDeleted(cardId: string): void;
+	/** Follows a save, in place of `onSaved`. Only a scanned card offers it. */
+	onScanAnother?(): void;
+	onDeleted(): void;
 	onLimitReached(): void;
 };
 
 export function CardEditorScreen(props: CardEditorScreenProps) {
-	const { type, onClose, onSaved, onDeleted, onLimitReached } = props;
+	const { target, onClose, onSaved, onScanAnother, onDeleted, onLimitReached } = props;
 	const { t } = useTranslation();
-	const { system } = useServices();
 	const { cards, drafts } = useStores();
-	const { defaultFg, defaultBg } = useSettings();
 	const playHaptic = useHaptics();
-	const showToast = useToast();
-	const [cardId] = useState(() => props.cardId ?? system.createUuid());
-	// Read once, so that the screen does not change while it animates out after Save or Delete.
-	const [savedCard] = useState(useCard(cardId));
-	const [initialInput] = useState(
-		() => props.input ?? drafts.getState().drafts.find((draft) => draft.cardId === cardId)?.input,
-	);
+	const reportWrite = useWriteFeedback();
+	const { cardId, savedCard, baseline, initialInput, hasDraft } = useEditorSession(target);
+	const form = useCardForm(baseline, initialInput, savedCard);
+	const [canAddAnother] = useState(useRemainingCardCount() > 1);
+	const [subpage, setSubpage] = useState<"colors" | "extras" | null>(null);
 	const [openSheet, setOpenSheet] = useState<"delete" | "discard" | null>(null);
-	const [hasWriteFailed, setHasWriteFailed] = useState(false);
-	const [footerHeight, setFooterHeight] = useState(0);
+	const [failure, setFailure] = useState<SaveFailure | null>(null);
+	const [isDraftRestored, setIsDraftRestored] = useState(hasDraft && savedCard !== undefined);
+	const hasExitedRef = useRef(false);
 	const [hasExited, setHasExited] = useState(false);
-	const exitGuardRef = useRef(false);
 
-	const defaultColors = { fgColor: defaultFg, bgColor: defaultBg };
-	const form = useCardForm({ type, savedCard, defaultColors, initialInput });
-	const { fgColor, bgColor } = form.input;
-	const fields = [NAME_FIELD, ...FORMS[type](form.input.payload)];
-	useDraftPersistence(cardId, form.isDirty && !hasExited ? form.input : null);
+	// A scanned or shared code is unsaved input even before it is edited.
+	const isUnsaved = form.isDirty || target.origin !== undefined;
+	useDraftPersistence(
+		cardId,
+		savedCard?.updatedAt ?? null,
+		isUnsaved && !hasExited ? form.input : null,
+	);
 
-	/** A second tap can arrive before the screen has re-rendered. */
+	/** A second tap can arrive before the screen has re-rendered, and would close another one. */
 	function exitOnce(onExit: () => void) {
-		if (exitGuardRef.current) return;
-		exitGuardRef.current = true;
+		if (hasExitedRef.current) return;
+		hasExitedRef.current = true;
 		setHasExited(true);
+		drafts.getState().deleteDraft(cardId);
 		setOpenSheet(null);
 		Keyboard.dismiss();
 		onExit();
 	}
 
-	function saveCard() {
+	function saveCard(onExit: () => void) {
 		const encodedCard = form.encodeInput();
 		if (!encodedCard) return;
 		const result = cards.getState().saveCard(cardId, encodedCard);
-		setHasWriteFailed(result === "writeFailed");
-		if (result === "limitReached") onLimitReached();
-		if (result !== "saved") return;
+		if (result === "limitReached") return onLimitReached();
+		if (result !== "saved") return setFailure(result);
 		playHaptic("confirm");
-		exitOnce(() => onSaved(cardId));
+		exitOnce(onExit);
 	}
 
 	function deleteCard() {
 		setOpenSheet(null);
-		if (cards.getState().deleteCard(cardId)) exitOnce(() => onDeleted(cardId));
-		else showToast(t("common.writeFailed"));
+		if (reportWrite(cards.getState().deleteCard(cardId))) exitOnce(onDeleted);
 	}
 
-	function getDisabledReason(): string | null {
-		const [error] = form.errors;
-		if (!error) return null;
-		const field = fields.find(({ name }) => name === error.field);
-		const labelKey = (field?.kind === "text" && field.labelKey) || (error.field as FieldName);
-		return t(error.isIncomplete ? "editor.completeField" : "editor.correctField", {
-			field: t(`fields.${labelKey}`),
-		});
+	function restoreSavedValues() {
+		form.resetInput();
+		setIsDraftRestored(false);
 	}
+
+	function showSubpage(name: typeof subpage) {
+		Keyboard.dismiss();
+		setSubpage(name);
+	}
+
+	const { type, originalContent } = form.input;
+	const title =
+		!savedCard && originalContent
+			? t(target.origin === "import" ? "editor.importedTitle" : "editor.scannedTitle")
+			: t(`types.${type}.${savedCard ? "editTitle" : "newTitle"}`);
+	const canScanAnother = target.origin === "scan" && canAddAnother && onScanAnother;
+
+	const footer = (
+		<EditorFooter
+			form={form}
+			failure={failure}
+			onSave={() => saveCard(() => onSaved(cardId))}
+			onSaveAndScan={canScanAnother ? () => saveCard(onScanAnother) : undefined}
+		/>
+	);
 
 	return (
 		<Screen>
-			<ScreenHeader
-				title={t(`types.${type}.${savedCard ? "editTitle" : "newTitle"}`)}
-				onBack={() => (form.isDirty ? setOpenSheet("discard") : exitOnce(onClose))}
-				action={
-					savedCard && (
-						<IconButton
-							icon="delete"
-							label={t("editor.deleteCard")}
-							variant="destructive"
-							onPress={() => setOpenSheet("delete")}
+			{/* It stays mounted under a subpage, and so keeps its scroll position. */}
+			<View style={subpage ? styles.hidden : styles.fill}>
+				<ScreenHeader
+					title={title}
+					onBack={() => (form.isDirty ? setOpenSheet("discard") : exitOnce(onClose))}
+					action={
+						savedCard && (
+							<IconButton
+								icon="delete"
+								label={t("editor.deleteCard")}
+								variant="destructive"
+								onPress={() => setOpenSheet("delete")}
+							/>
+						)
+					}
+				/>
+				<FormPage footer={footer}>
+					{isDraftRestored && (
+						<Banner
+							tone="accent"
+							icon="draft"
+							title={t("editor.draftRestored")}
+							actions={[{ label: t("editor.useSavedValues"), onPress: restoreSavedValues }]}
 						/>
-					)
-				}
-			/>
-			<KeyboardAwareScrollView
-				bottomOffset={footerHeight + MESSAGE_CLEARANCE}
-				keyboardShouldPersistTaps="handled"
-			>
-				<View style={[screenStyles.column, styles.form]}>
-					<FormFieldList fields={fields} form={form} />
-					<PreviewPanel type={type} preview={form.preview.card} colors={form.preview.colors} />
-					<SectionLabel>{t("colors.title")}</SectionLabel>
-					<ColorFields value={{ fgColor, bgColor }} onChange={form.updateInput} />
-				</View>
-			</KeyboardAwareScrollView>
-			<EditorFooter
-				preview={form.preview.card}
-				disabledReason={getDisabledReason()}
-				hasWriteFailed={hasWriteFailed}
-				onSave={saveCard}
-				onHeightChange={setFooterHeight}
-			/>
+					)}
+					<EditorForm
+						form={form}
+						isNew={!savedCard}
+						onOpenColors={() => showSubpage("colors")}
+						onOpenExtras={() => showSubpage("extras")}
+					/>
+				</FormPage>
+			</View>
+			{subpage === "colors" && <ColorsPage form={form} onDone={() => showSubpage(null)} />}
+			{subpage === "extras" && <ExtrasPage form={form} onDone={() => showSubpage(null)} />}
 			{openSheet === "delete" && savedCard && (
 				<DeleteSheet card={savedCard} onConfirm={deleteCard} onClose={() => setOpenSheet(null)} />
 			)}
@@ -145,6 +149,4 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 	);
 }
 
-const styles = StyleSheet.create({
-	form: { gap: 14, paddingTop: 4, paddingBottom: SIZES.screenMargin },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { display: "none" } });

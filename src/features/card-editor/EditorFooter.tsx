@@ -1,68 +1,83 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { CardThumbnail, type DrawableCard } from "@/components/cards/CodeTile";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { CodeThumbnail } from "@/components/cards/CodeThumbnail";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { ScreenFooter } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useIsShortWindow } from "@/components/ui/windowArea";
+import type { WriteResult } from "@/stores/storage/persistence";
 import { SIZES } from "@/theme/metrics";
-import { useColors } from "@/theme/ThemeContext";
+import type { FieldName } from "./forms";
+import type { CardForm } from "./useCardForm";
+
+export type SaveFailure = Exclude<WriteResult, "saved">;
 
 type EditorFooterProps = {
-	preview: DrawableCard | null;
-	/** Why Save is disabled; null when it is enabled. */
-	disabledReason: string | null;
-	hasWriteFailed: boolean;
+	form: CardForm;
+	failure: SaveFailure | null;
 	onSave(): void;
-	onHeightChange(height: number): void;
+	/** Without it, there is no "Save and scan another". */
+	onSaveAndScan: (() => void) | undefined;
 };
 
-/** Stays above the keyboard, and then shows the code that the keyboard covers. */
-export function EditorFooter(props: EditorFooterProps) {
-	const { preview, disabledReason, hasWriteFailed, onSave, onHeightChange } = props;
+/** Save, why it is disabled, and the code while the keyboard covers the preview. */
+export function EditorFooter({ form, failure, onSave, onSaveAndScan }: EditorFooterProps) {
 	const { t } = useTranslation();
-	const colors = useColors();
-	const bottomInset = useSafeAreaInsets().bottom;
 	const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-	const borderColor = isKeyboardVisible ? colors.border : "transparent";
+	const isShortWindow = useIsShortWindow();
+	const { symbol, fgColor, bgColor } = form.preview;
+	const [error] = form.errors;
+	const isDisabled = error !== undefined;
+
+	function getDisabledReason(): string | undefined {
+		if (!error) return undefined;
+		if (error.code === "formatRequired") return t("errors.formatRequired");
+		const action = error.choices ? "answer" : error.isIncomplete ? "complete" : "correct";
+		return t(`editor.${action}Field`, { field: t(`fields.${error.field as FieldName}`) });
+	}
+
+	const reason = error && (
+		<Text variant="caption" tone="textSecondary" isCentered style={isShortWindow && styles.fill}>
+			{getDisabledReason()}
+		</Text>
+	);
+	const scanButton = onSaveAndScan && (
+		<Button
+			label={t("editor.saveAndScan")}
+			variant="plain"
+			isDisabled={isDisabled}
+			onPress={onSaveAndScan}
+		/>
+	);
+
+	// In landscape everything shares one row, to leave the form some height.
 	return (
-		<KeyboardStickyView offset={{ opened: bottomInset }}>
-			<View
-				style={[styles.footer, { backgroundColor: colors.background, borderColor }]}
-				onLayout={(event) => onHeightChange(event.nativeEvent.layout.height - bottomInset)}
-			>
-				<ScreenFooter>
-					{hasWriteFailed && (
-						<Banner title={t("editor.saveFailed")} message={t("editor.saveFailedAdvice")} />
-					)}
-					{disabledReason && (
-						<Text variant="caption" tone="textSecondary" isCentered>
-							{disabledReason}
-						</Text>
-					)}
-					<View style={styles.row}>
-						{isKeyboardVisible && preview && (
-							<View accessible role="img" aria-label={t("editor.preview")}>
-								<CardThumbnail card={preview} size={SIZES.button} />
-							</View>
-						)}
-						<Button
-							label={t("editor.save")}
-							isDisabled={disabledReason !== null}
-							onPress={onSave}
-							style={styles.save}
-						/>
+		<>
+			{failure && (
+				<Banner title={t("editor.saveFailed")} message={t(`editor.saveFailures.${failure}`)} />
+			)}
+			{!isShortWindow && reason}
+			<View style={styles.row}>
+				{isShortWindow && (reason ?? scanButton)}
+				{isKeyboardVisible && symbol && (
+					<View accessible role="img" aria-label={t("editor.preview")}>
+						<CodeThumbnail code={{ symbol, fgColor, bgColor }} size={SIZES.button} />
 					</View>
-				</ScreenFooter>
+				)}
+				<Button
+					label={t("editor.save")}
+					isDisabled={isDisabled}
+					onPress={onSave}
+					style={styles.fill}
+				/>
 			</View>
-		</KeyboardStickyView>
+			{!isShortWindow && scanButton}
+		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	footer: { borderTopWidth: 1 },
 	row: { flexDirection: "row", alignItems: "center", gap: SIZES.gap },
-	save: { flex: 1 },
+	fill: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { CardThumbnail } from "@/components/cards/CodeTile";
+import { CardAvatar } from "@/components/cards/CardAvatar";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
-import type { Card } from "@/domain/cards/card";
+import type { Card } from "@/domain/cards/cardSchema";
 import { useBindings } from "@/stores/AppContext";
 
 type ConfirmationProps = { onConfirm(): void; onClose(): void };
@@ -12,7 +12,7 @@ export function DeleteSheet({ card, onConfirm, onClose }: ConfirmationProps & { 
 	const hasWidget = useBindings().some((binding) => binding.cardId === card.id);
 	return (
 		<Sheet
-			illustration={<CardThumbnail card={card} size={72} />}
+			illustration={<CardAvatar name={card.name} accentColor={card.accentColor} size={56} />}
 			title={t("editor.deleteTitle", { name: card.name })}
 			message={t(hasWidget ? "editor.deleteMessageWithWidget" : "editor.deleteMessage")}
 			onClose={onClose}
@@ -32,6 +32,20 @@ export function DiscardSheet({ onConfirm, onClose }: ConfirmationProps) {
 			onClose={onClose}
 		>
 			<Button label={t("common.discard")} variant="destructive" onPress={onConfirm} />
+		</Sheet>
+	);
+}
+
+export function ReplaceCodeSheet({ onConfirm, onClose }: ConfirmationProps) {
+	const { t } = useTranslation();
+	return (
+		<Sheet
+			title={t("editor.replaceTitle")}
+			message={t("editor.replaceMessage")}
+			closeLabel={t("editor.keepCode")}
+			onClose={onClose}
+		>
+			<Button label={t("editor.editContent")} onPress={onConfirm} />
 		</Sheet>
 	);
 }

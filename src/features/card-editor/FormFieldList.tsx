@@ -1,50 +1,69 @@
-import { useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput, View } from "react-native";
+import { StyleSheet, type TextInput, useWindowDimensions, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { FieldLabel, FieldMessage } from "@/components/ui/TextField";
 import { ToggleRow } from "@/components/ui/ToggleRow";
-import type { FieldNotice } from "@/domain/cards/validation";
+import { getCardName } from "@/domain/cards/cardInput";
+import type { FieldError, FieldNotice } from "@/domain/cards/validation";
+import { FormatPicker } from "./FormatPicker";
 import { FormTextField } from "./FormTextField";
-import type { FieldDescriptor, OptionName, TextFieldDescriptor } from "./forms";
+import type { FieldDescriptor, FieldName, OptionName, TextFieldDescriptor } from "./forms";
+import { QuestionPrompt } from "./QuestionPrompt";
 import type { CardForm } from "./useCardForm";
 
-export function FormFieldList({ fields, form }: { fields: FieldDescriptor[]; form: CardForm }) {
-	const { t } = useTranslation();
-	const [inputsByName] = useState(() => new Map<string, TextInput | null>());
-	const textFields = fields.filter((field) => field.kind === "text");
-	const { name: cardName, payload } = form.input;
+/** In dp at the default font scale. */
+const NARROW_FIELD_WIDTH = 150;
 
-	function renderTextField(field: TextFieldDescriptor) {
+/** The text fields that are the card's own, and not its payload's. */
+const CARD_FIELDS = ["name", "note", "pin", "printedNumber"] as const;
+
+type FormFieldListProps = {
+	fields: FieldDescriptor[];
+	form: CardForm;
+	/** The field that takes the keyboard when the list appears. */
+	focusedField?: FieldName;
+};
+
+export function FormFieldList({ fields, form, focusedField }: FormFieldListProps) {
+	const { t } = useTranslation();
+	const { fontScale } = useWindowDimensions();
+	const inputsRef = useRef<Partial<Record<FieldName, TextInput | null>>>({});
+	const textFields = fields.filter((field) => field.kind === "text");
+	const { input } = form;
+
+	function renderTextField(field: TextFieldDescriptor, error: FieldError | undefined) {
 		const { name } = field;
-		const error = form.visibleErrors.find((candidate) => candidate.field === name);
+		const cardField = CARD_FIELDS.find((candidate) => candidate === name);
 		const nextField = textFields[textFields.indexOf(field) + 1];
+		const cardValue = cardField === "name" ? getCardName(input) : cardField && input[cardField];
 		return (
 			<FormTextField
-				ref={(input) => void inputsByName.set(name, input)}
+				ref={(element) => {
+					inputsRef.current[name] = element;
+				}}
 				field={field}
-				value={name === "name" ? cardName : String(payload[name] ?? "")}
+				autoFocus={name === focusedField}
+				value={cardValue ?? String(input.payload[name] ?? "")}
 				error={error && t(`errors.${error.code}`, { replace: error.params })}
-				onChange={(value) =>
-					name === "name"
-						? form.updateInput({ name: value })
-						: form.updatePayload({ [name]: value })
-				}
+				onChange={(value) => (cardField ? form.updateInput : form.updatePayload)({ [name]: value })}
 				onBlur={() => form.markBlurred(name)}
-				onNext={nextField && (() => inputsByName.get(nextField.name)?.focus())}
+				onNext={nextField && (() => inputsRef.current[nextField.name]?.focus())}
 			/>
 		);
 	}
 
-	function renderControl(field: FieldDescriptor) {
-		if (field.kind === "text") return renderTextField(field);
+	function renderControl(field: FieldDescriptor, error: FieldError | undefined) {
+		if (field.kind === "text") return renderTextField(field, error);
+		if (field.kind === "format") return <FormatPicker form={form} />;
 		const label = t(`fields.${field.name}`);
 		const onChange = (value: string | boolean) => form.updatePayload({ [field.name]: value });
 		if (field.kind === "toggle") {
 			return (
 				<View style={styles.toggle}>
-					<ToggleRow title={label} isOn={payload[field.name] === true} onChange={onChange} />
+					<ToggleRow title={label} isOn={input.payload[field.name] === true} onChange={onChange} />
 				</View>
 			);
 		}
@@ -55,7 +74,8 @@ export function FormFieldList({ fields, form }: { fields: FieldDescriptor[]; for
 					label={label}
 					options={field.options}
 					getOptionLabel={(option) => t(`options.${option}`)}
-					value={payload[field.name] as OptionName}
+					// A draft of storage format 1 has no payment method, and holds a raw string.
+					value={(input.payload[field.name] ?? "other") as OptionName}
 					onChange={onChange}
 				/>
 			</>
@@ -65,21 +85,42 @@ export function FormFieldList({ fields, form }: { fields: FieldDescriptor[]; for
 	function renderNotice({ code, suggestion }: FieldNotice) {
 		const message = t(`notices.${code}`);
 		if (!suggestion) return <FieldMessage key={code} tone="warning" message={message} />;
-		const label = t("editor.useFormat", { format: t(`options.${suggestion.format}`) });
-		const action = { label, onPress: () => form.updatePayload(suggestion) };
+		const action = { label: t("editor.useUpcA"), onPress: () => form.updatePayload(suggestion) };
 		return <Banner key={code} icon="info" title={message} actions={[action]} />;
 	}
 
-	return fields.map((field) => (
-		<View key={field.name} style={styles.field}>
-			{renderControl(field)}
-			{form.notices.filter((notice) => notice.field === field.name).map(renderNotice)}
-		</View>
-	));
+	function renderField(field: FieldDescriptor) {
+		const isOwn = (item: { field: string }) => item.field === field.name;
+		const error = form.visibleErrors.find(isOwn);
+		const { suggestion } = error ?? {};
+		const isNarrow = field.kind === "text" && field.isNarrow;
+		return (
+			<View
+				key={field.name}
+				style={[styles.field, { flexBasis: isNarrow ? NARROW_FIELD_WIDTH * fontScale : "100%" }]}
+			>
+				{renderControl(field, error)}
+				{suggestion && (
+					<Button
+						label={t(suggestion.method === "bank" ? "editor.useBankForm" : "editor.useUpiForm")}
+						variant="secondary"
+						onPress={() => form.updatePayload(suggestion)}
+					/>
+				)}
+				{form.questions.filter(isOwn).map((question) => (
+					<QuestionPrompt key={question.code} question={question} onSelect={form.selectChoice} />
+				))}
+				{form.notices.filter(isOwn).map(renderNotice)}
+			</View>
+		);
+	}
+
+	return <View style={styles.list}>{fields.map(renderField)}</View>;
 }
 
 const styles = StyleSheet.create({
-	field: { gap: 6 },
+	list: { flexDirection: "row", flexWrap: "wrap", columnGap: 10, rowGap: 14 },
+	field: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: 6 },
 	// Aligns a panel row's text with the field labels.
 	toggle: { marginHorizontal: -10, marginVertical: -8 },
 });

@@ -30,7 +30,7 @@ function LongTextFooter({ maxLength, pasteMode, value, onChange }: LongTextFoote
 	return (
 		<View style={styles.footer}>
 			<Button label={t("editor.paste")} icon="paste" variant="plain" onPress={pasteText} />
-			<Text variant="code" tone={length > maxLength ? "error" : "textSecondary"}>
+			<Text variant="code" isLeftToRight tone={length > maxLength ? "error" : "textSecondary"}>
 				{`${length}/${maxLength}`}
 			</Text>
 		</View>
@@ -40,6 +40,7 @@ function LongTextFooter({ maxLength, pasteMode, value, onChange }: LongTextFoote
 type FormTextFieldProps = {
 	ref: Ref<TextInput>;
 	field: TextFieldDescriptor;
+	autoFocus: boolean;
 	value: string;
 	error: string | undefined;
 	onChange(value: string): void;
@@ -54,6 +55,7 @@ export function FormTextField({ field, value, onChange, onNext, ...props }: Form
 	const returnKeyProps = onNext
 		? ({ enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: onNext } as const)
 		: ({ enterKeyHint: "done" } as const);
+	const { secretKind = "Password", prefix, inputProps } = field;
 	const passwordProps = {
 		secureTextEntry: !isRevealed,
 		// Keeps a revealed password out of the keyboard's suggestions and dictionary.
@@ -61,7 +63,7 @@ export function FormTextField({ field, value, onChange, onNext, ...props }: Form
 		trailing: (
 			<IconButton
 				icon={isRevealed ? "hide" : "show"}
-				label={t(isRevealed ? "common.hidePassword" : "common.showPassword")}
+				label={t(`common.${isRevealed ? "hide" : "show"}${secretKind}`)}
 				variant="plain"
 				onPress={() => setIsRevealed(!isRevealed)}
 			/>
@@ -71,13 +73,21 @@ export function FormTextField({ field, value, onChange, onNext, ...props }: Form
 	return (
 		<TextField
 			{...props}
-			{...field.inputProps}
-			{...(!field.inputProps.multiline && returnKeyProps)}
-			{...(field.isPassword && passwordProps)}
-			label={t(`fields.${field.labelKey ?? field.name}`)}
+			{...inputProps}
+			{...(!inputProps.multiline && returnKeyProps)}
+			{...(field.secretKind && passwordProps)}
+			label={t(`fields.${field.name}`)}
 			labelSuffix={field.isOptional ? t("editor.optional") : undefined}
 			placeholder={field.placeholderKey && t(`placeholders.${field.placeholderKey}`)}
 			isMonospace={field.isMonospace}
+			isLeftToRight={Boolean(field.isMonospace || field.secretKind || inputProps.inputMode)}
+			leading={
+				prefix && (
+					<Text variant="input" tone="textSecondary" style={styles.prefix}>
+						{prefix}
+					</Text>
+				)
+			}
 			value={value}
 			onChangeText={onChange}
 			footer={
@@ -92,7 +102,8 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		justifyContent: "space-between",
-		paddingLeft: 6,
-		paddingRight: 16,
+		paddingStart: 6,
+		paddingEnd: 16,
 	},
+	prefix: { paddingStart: 16, paddingEnd: 6 },
 });

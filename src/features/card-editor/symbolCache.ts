@@ -1,18 +1,25 @@
-import { type Card, createContentSymbol, getSymbolKey } from "@/domain/cards/card";
-import type { CardContent } from "@/domain/cards/payload";
+import type { Card, CardContent } from "@/domain/cards/cardSchema";
+import { createContentSymbol, getCodeKey } from "@/domain/cards/content";
 import type { SymbolResult } from "@/domain/symbols/createSymbol";
 
-export type SymbolCache = (content: CardContent) => SymbolResult;
+export type SymbolCache = ReturnType<typeof createSymbolCache>;
 
 /** Remembers the latest result. Content equal to `savedCard`'s keeps its stored pattern. */
-export function createSymbolCache(savedCard: Card | undefined): SymbolCache {
+export function createSymbolCache(savedCard: Card | undefined) {
+	const savedKey = savedCard && getCodeKey(savedCard);
 	let latest: { key: string; result: SymbolResult } | undefined;
-	return (content) => {
-		const key = getSymbolKey(content);
-		if (savedCard && key === getSymbolKey(savedCard)) {
-			return { isTooLong: false, symbol: savedCard.symbol };
-		}
-		if (latest?.key !== key) latest = { key, result: createContentSymbol(content) };
-		return latest.result;
-	};
+
+	function findResult(content: CardContent): SymbolResult | undefined {
+		const key = getCodeKey(content);
+		if (savedCard && key === savedKey) return { isTooLong: false, symbol: savedCard.symbol };
+		return latest?.key === key ? latest.result : undefined;
+	}
+
+	function encodeContent(content: CardContent): SymbolResult {
+		const result = findResult(content) ?? createContentSymbol(content);
+		latest = { key: getCodeKey(content), result };
+		return result;
+	}
+
+	return { findResult, encodeContent };
 }

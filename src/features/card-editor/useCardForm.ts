@@ -1,62 +1,60 @@
-import { useMemo, useState } from "react";
-import type { DrawableCard } from "@/components/cards/CodeTile";
-import type { Card, EncodedCard } from "@/domain/cards/card";
-import { type CardInput, validateCard } from "@/domain/cards/cardInput";
-import { type CardType, createTooLongError, getEmptyInput } from "@/domain/cards/payload";
-import { type CardColors, parseHexColor } from "@/domain/colors";
-import { createSymbolCache, type SymbolCache } from "./symbolCache";
+import { useEffect, useMemo, useState } from "react";
+import { validateCard } from "@/domain/cards/cardInput";
+import type { Card, EncodedCard } from "@/domain/cards/cardSchema";
+import type { CardInput } from "@/domain/cards/inputSchema";
+import { createTooLongError } from "@/domain/cards/payload";
+import type { Choice, FieldValues, Question } from "@/domain/cards/validation";
+import { parseHexColor } from "@/domain/colors";
+import { createSymbolCache } from "./symbolCache";
 import { useDebouncedState } from "./useDebouncedState";
+import { usePreviewSymbol } from "./usePreviewSymbol";
 
 const PREVIEW_DEBOUNCE_MS = 150;
 
-type CardFormOptions = {
-	type: CardType;
-	savedCard: Card | undefined;
-	defaultColors: CardColors;
-	/** Unsaved values to start with, from a scan or a draft. */
-	initialInput: Partial<CardInput> | undefined;
-};
+/** Longer than the pause between two words, so that a question does not flash for each space. */
+const QUESTION_DELAY_MS = 700;
 
 export type CardForm = ReturnType<typeof useCardForm>;
 
-function createBaseline({ type, savedCard, defaultColors }: CardFormOptions): CardInput {
-	const { fgColor, bgColor } = savedCard ?? defaultColors;
-	const payload = { ...getEmptyInput(type), ...savedCard?.payload };
-	return { type, name: savedCard?.name ?? "", payload, fgColor, bgColor };
+const isSameQuestion = (first: Question | Choice, second: Question | Choice) =>
+	first.field === second.field && first.code === second.code;
+
+/** The answered `questions`, and the others once the user has paused. */
+function useVisibleQuestions(questions: Question[]): Question[] {
+	const [pausedQuestions, setPausedQuestions] = useState(questions);
+	useEffect(() => {
+		const timer = setTimeout(() => setPausedQuestions(questions), QUESTION_DELAY_MS);
+		return () => clearTimeout(timer);
+	}, [questions]);
+	return questions.filter(
+		(question) =>
+			question.answer || pausedQuestions.some((other) => isSameQuestion(other, question)),
+	);
 }
 
-/** The only step that runs the encoder while the user types. An invalid colour shows the baseline's. */
-function createPreview(input: CardInput, baseline: CardColors, getSymbol: SymbolCache) {
-	const { content, notices } = validateCard(input);
-	const result = content && getSymbol(content);
-	const colors = {
-		fgColor: parseHexColor(input.fgColor) ?? baseline.fgColor,
-		bgColor: parseHexColor(input.bgColor) ?? baseline.bgColor,
-	};
-	const card: DrawableCard | null =
-		content && result?.isTooLong === false
-			? { ...content, ...colors, symbol: result.symbol }
-			: null;
-	return { card, colors, notices, isTooLong: result?.isTooLong === true };
-}
-
-export function useCardForm(options: CardFormOptions) {
-	const [baseline] = useState(() => createBaseline(options));
-	const [getSymbol] = useState(() => createSymbolCache(options.savedCard));
+/** `baseline` is the input without changes, and `initialInput` may already have a draft's. */
+export function useCardForm(
+	baseline: CardInput,
+	initialInput: CardInput,
+	savedCard: Card | undefined,
+) {
+	const [cache] = useState(() => createSymbolCache(savedCard));
 	const [blurredFields, setBlurredFields] = useState<string[]>([]);
 	const {
 		value: input,
-		settledValue: settledInput,
+		debouncedValue: debouncedInput,
 		updateValue,
-	} = useDebouncedState<CardInput>({ ...baseline, ...options.initialInput }, PREVIEW_DEBOUNCE_MS);
+	} = useDebouncedState(initialInput, PREVIEW_DEBOUNCE_MS);
 
 	const validation = useMemo(() => validateCard(input), [input]);
-	const preview = useMemo(
-		() => createPreview(settledInput, baseline, getSymbol),
-		[settledInput, baseline, getSymbol],
-	);
+	const debouncedValidation = useMemo(() => validateCard(debouncedInput), [debouncedInput]);
+	// The only step that runs the encoder while the user types.
+	const symbolResult = usePreviewSymbol(debouncedValidation.content, cache);
+	const questions = useVisibleQuestions(validation.questions);
 
-	const isTooLong = preview.isTooLong && settledInput.payload === input.payload;
+	const isEncoding = symbolResult === "pending";
+	const result = isEncoding ? null : symbolResult;
+	const isTooLong = result?.isTooLong && debouncedInput.payload === input.payload;
 	const errors = isTooLong
 		? [createTooLongError(input.payload), ...validation.errors]
 		: validation.errors;
@@ -64,24 +62,47 @@ export function useCardForm(options: CardFormOptions) {
 	/** Encodes the latest input, even within the debounce interval. Null if it is invalid. */
 	function encodeInput(): EncodedCard | null {
 		if (!validation.card) return null;
-		const result = getSymbol(validation.card);
-		return result.isTooLong ? null : { ...validation.card, symbol: result.symbol };
+		const encoding = cache.encodeContent(validation.card);
+		return encoding.isTooLong ? null : { ...validation.card, symbol: encoding.symbol };
 	}
+
+	const updateInput = (changes: Partial<CardInput>) =>
+		updateValue((current) => ({ ...current, ...changes }));
 
 	return {
 		input,
+		debouncedInput,
+		content: validation.content,
 		errors,
 		visibleErrors: errors.filter(
-			(error) => !error.isIncomplete || blurredFields.includes(error.field),
+			({ field, choices, isIncomplete }) =>
+				!choices && (!isIncomplete || blurredFields.includes(field)),
 		),
-		// From the settled input, so that a notice does not flash for each space that is typed.
-		notices: validation.content ? preview.notices : [],
-		preview,
+		questions,
+		// From the debounced input, so that a notice does not flash on each keystroke.
+		notices: validation.content ? debouncedValidation.notices : [],
+		preview: {
+			symbol: result?.isTooLong === false ? result.symbol : null,
+			isEncoding,
+			// An incomplete colour shows the one that it replaces.
+			fgColor: parseHexColor(debouncedInput.fgColor) ?? baseline.fgColor,
+			bgColor: parseHexColor(debouncedInput.bgColor) ?? baseline.bgColor,
+		},
 		isDirty: JSON.stringify(input) !== JSON.stringify(baseline),
-		updateInput: (changes: Partial<CardInput>) =>
-			updateValue((current) => ({ ...current, ...changes })),
-		updatePayload: (changes: CardInput["payload"]) =>
-			updateValue((current) => ({ ...current, payload: { ...current.payload, ...changes } })),
+		updateInput,
+		resetInput: () => updateValue(() => baseline),
+		updatePayload: (changes: FieldValues) =>
+			updateValue((current) => ({
+				...current,
+				payload: { ...current.payload, ...changes },
+				// Emptying a field starts it again, without the answers about its earlier value.
+				choices: current.choices.filter(({ field }) => changes[field] !== ""),
+			})),
+		selectChoice: (choice: Choice) =>
+			updateValue((current) => ({
+				...current,
+				choices: [...current.choices.filter((other) => !isSameQuestion(other, choice)), choice],
+			})),
 		markBlurred: (field: string) => setBlurredFields((fields) => [...fields, field]),
 		encodeInput,
 	};

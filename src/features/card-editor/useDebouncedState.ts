@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 
-/** State whose `settledValue` catches up with `value` once it has not changed for `delayMs`. */
+/** State whose `debouncedValue` catches up with `value` once it has not changed for `delayMs`. */
 export function useDebouncedState<Value>(initialValue: Value, delayMs: number) {
-	const [state, setState] = useState({ value: initialValue, settledValue: initialValue });
+	const [state, setState] = useState({ value: initialValue, debouncedValue: initialValue });
 	const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
 	useEffect(() => () => clearTimeout(timerRef.current), []);
@@ -12,7 +12,7 @@ export function useDebouncedState<Value>(initialValue: Value, delayMs: number) {
 		setState((current) => ({ ...current, value: update(current.value) }));
 		clearTimeout(timerRef.current);
 		timerRef.current = setTimeout(
-			() => setState(({ value }) => ({ value, settledValue: value })),
+			() => setState(({ value }) => ({ value, debouncedValue: value })),
 			delayMs,
 		);
 	}

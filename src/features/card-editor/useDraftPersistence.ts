@@ -1,18 +1,28 @@
-import { useEffect, useEffectEvent } from "react";
-import { useIsScreenVisible } from "@/components/ui/ScreenScope";
-import type { CardInput } from "@/domain/cards/cardInput";
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import type { CardInput } from "@/domain/cards/inputSchema";
 import { useStores } from "@/stores/AppContext";
 
-/** Stores `unsavedInput` for as long as the editor is out of sight, when Android may end the process. */
-export function useDraftPersistence(cardId: string, unsavedInput: CardInput | null): void {
+const RETRY_INTERVAL_MS = 2000;
+
+/** Stores `unsavedInput` whenever it changes, and removes the draft while it is null. */
+export function useDraftPersistence(
+	cardId: string,
+	cardUpdatedAt: number | null,
+	unsavedInput: CardInput | null,
+): void {
 	const { drafts } = useStores();
-	const isVisible = useIsScreenVisible();
-	const saveDraft = useEffectEvent(() => {
-		if (unsavedInput) drafts.getState().saveDraft({ cardId, input: unsavedInput });
-	});
+	const hasWriteFailed = useStore(drafts, (state) => state.hasWriteFailed);
 
 	useEffect(() => {
-		if (isVisible) drafts.getState().deleteDraft(cardId);
-		else saveDraft();
-	}, [isVisible, drafts, cardId]);
+		const { saveDraft, deleteDraft } = drafts.getState();
+		if (unsavedInput) saveDraft({ cardId, cardUpdatedAt, input: unsavedInput });
+		else deleteDraft(cardId);
+	}, [drafts, cardId, cardUpdatedAt, unsavedInput]);
+
+	useEffect(() => {
+		if (!hasWriteFailed) return;
+		const timer = setInterval(drafts.getState().retryWrite, RETRY_INTERVAL_MS);
+		return () => clearInterval(timer);
+	}, [drafts, hasWriteFailed]);
 }

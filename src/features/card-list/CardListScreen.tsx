@@ -1,51 +1,55 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { CardsIllustration } from "@/components/cards/CardsIllustration";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { ActionRow, Panel } from "@/components/ui/Panel";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Screen } from "@/components/ui/Screen";
+import { useIsScreenVisible } from "@/components/ui/ScreenScope";
+import { SearchField } from "@/components/ui/SearchField";
 import { StatusMessage } from "@/components/ui/StatusMessage";
-import type { Card } from "@/domain/cards/card";
-import { searchCards } from "@/domain/cards/search";
-import { useBindings, useCards, useIsPro } from "@/stores/AppContext";
-import type { Draft } from "@/stores/draftStore";
+import { useWindowArea } from "@/components/ui/windowArea";
+import { MIN_SEARCH_CARD_COUNT, searchCards } from "@/domain/cards/search";
+import { useBindings, useCards, useIsPro, useSettings, useStores } from "@/stores/AppContext";
 import { BOX_SHADOWS, CORNER_RADIUS, SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
 import { AdBanner } from "./AdBanner";
-import { CardTile } from "./CardTile";
-import { CardSearchField, ListHeading } from "./ListHeading";
+import { CardGrid, type TileActions } from "./CardGrid";
+import { calculateGridMetrics } from "./gridMetrics";
+import { ListHeader } from "./ListHeader";
 import { ListNotices } from "./ListNotices";
-import { ListToolbar } from "./ListToolbar";
+import { WidgetHint } from "./WidgetHint";
 
-const MIN_SEARCH_CARD_COUNT = 7;
-const MIN_COLUMN_WIDTH = 180;
+// In dp.
 const ADD_BUTTON_SIZE = 62;
+const EMPTY_STATE_HEIGHT = 420;
 
-type CardListScreenProps = {
-	/** These two must keep their identity, or every tile renders again. */
-	onOpenCard(card: Card): void;
-	onEditCard(card: Card): void;
+/** The header, the widget hint, the add button and an ad. */
+const HEIGHT_AROUND_TILES = 330;
+
+type CardListScreenProps = TileActions & {
 	onCreateCard(): void;
-	onResumeDraft(draft: Draft): void;
+	onResumeDraft(cardId: string): void;
 	onAddWidget(): void;
 	onReorder(): void;
 	onUpgrade(): void;
 	onSettings(): void;
 };
 
-function useGridMetrics() {
-	const { width, height } = useWindowDimensions();
-	const { left, right } = useSafeAreaInsets();
-	const availableWidth = width - left - right;
-	const gridWidth = Math.min(availableWidth, SIZES.maxGridWidth) - 2 * SIZES.screenMargin;
-	const columnCount = Math.max(2, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
-	const tileSize = (gridWidth - (columnCount - 1) * SIZES.gap) / columnCount;
-	const margin = (availableWidth - gridWidth) / 2;
-	return { columnCount, tileSize, margin, visibleRowCount: Math.ceil(height / (tileSize + 60)) };
+/** The search query, which a newly added card clears so that it can be scrolled into view. */
+function useListSearch() {
+	const isVisible = useIsScreenVisible();
+	const lastAddition = useStore(useStores().cards, (state) => state.lastAddition);
+	const [query, setQuery] = useState("");
+	const [scrollTarget, setScrollTarget] = useState<typeof lastAddition>(null);
+	if (isVisible && scrollTarget !== lastAddition) {
+		setScrollTarget(lastAddition);
+		setQuery("");
+	}
+	return { query, setQuery, scrollTarget };
 }
 
 export function CardListScreen(props: CardListScreenProps) {
@@ -54,45 +58,56 @@ export function CardListScreen(props: CardListScreenProps) {
 	const cards = useCards();
 	const bindings = useBindings();
 	const isPro = useIsPro();
+	const { isWidgetHintDismissed } = useSettings();
 	const bottomInset = useSafeAreaInsets().bottom;
-	const { columnCount, tileSize, margin, visibleRowCount } = useGridMetrics();
-	const [typedQuery, setTypedQuery] = useState("");
+	const area = useWindowArea();
+	const metrics = calculateGridMetrics(area);
+	const { query: typedQuery, setQuery, scrollTarget } = useListSearch();
 
 	const hasCards = cards.length > 0;
 	const hasSearch = cards.length >= MIN_SEARCH_CARD_COUNT;
 	const query = hasSearch ? typedQuery : "";
 	const matchingCards = useMemo(() => searchCards(cards, query), [cards, query]);
 
-	const widgetHint = hasCards && bindings.length === 0 && query === "" && (
-		<Panel>
-			<ActionRow
-				icon="pin"
-				title={t("list.widgetHint")}
-				subtitle={t("list.widgetHintDetail")}
-				onPress={props.onAddWidget}
-			/>
-		</Panel>
+	const hasWidgetHint = hasCards && bindings.length === 0 && !isWidgetHintDismissed && query === "";
+	const widgetHint = hasWidgetHint && <WidgetHint onPress={props.onAddWidget} />;
+	// Under more tiles, the hint would lie beneath the add button or out of view.
+	const tilesHeight = Math.ceil(cards.length / metrics.columnCount) * metrics.rowHeight;
+	const isHintBelowTiles = tilesHeight + HEIGHT_AROUND_TILES * area.fontScale <= area.height;
+
+	const header = (
+		<ListNotices onResumeDraft={props.onResumeDraft} onUpgrade={props.onUpgrade}>
+			{!isHintBelowTiles && widgetHint}
+		</ListNotices>
 	);
 
-	// Under a long list, the hint would never be seen.
-	const header = (
-		<View style={styles.header}>
-			<ListHeading cardCount={cards.length} onReorder={props.onReorder} />
-			<ListNotices onResumeDraft={props.onResumeDraft} />
-			{hasSearch && <CardSearchField query={query} onChange={setTypedQuery} />}
-			{hasSearch && widgetHint}
+	const footer = (
+		<View style={styles.footer}>
+			{isHintBelowTiles && widgetHint}
+			{/* A free user's header has Upgrade in this button's position. */}
+			{!isPro && cards.length > 1 && query === "" && (
+				<Button
+					label={t("order.title")}
+					icon="reorder"
+					variant="plain"
+					onPress={props.onReorder}
+					style={styles.reorder}
+				/>
+			)}
 		</View>
 	);
 
 	const emptyState = hasCards ? (
-		<StatusMessage
-			icon="noResults"
-			title={t("list.noResults")}
-			message={t("list.noResultsAdvice")}
-		/>
+		<View style={styles.noResults}>
+			<StatusMessage
+				icon="noResults"
+				title={t("list.noResults")}
+				message={t("list.noResultsAdvice")}
+			/>
+		</View>
 	) : (
 		<StatusMessage
-			illustration={<CardsIllustration />}
+			illustration={<CardsIllustration reservedHeight={EMPTY_STATE_HEIGHT} />}
 			title={t("list.empty")}
 			message={t("list.emptyAdvice")}
 		>
@@ -102,44 +117,38 @@ export function CardListScreen(props: CardListScreenProps) {
 
 	return (
 		<Screen>
-			<View style={{ paddingHorizontal: margin }}>
-				<ListToolbar onUpgrade={props.onUpgrade} onSettings={props.onSettings} />
+			<View style={{ paddingHorizontal: metrics.margin }}>
+				<ListHeader cardCount={cards.length} {...props} />
+				{hasSearch && (
+					<View style={styles.search}>
+						<SearchField query={query} onChange={setQuery} />
+					</View>
+				)}
 			</View>
 			<View style={styles.body}>
-				<FlatList
-					// FlatList cannot change numColumns in place.
-					key={columnCount}
-					data={matchingCards}
-					numColumns={columnCount}
-					initialNumToRender={visibleRowCount}
-					maxToRenderPerBatch={2}
-					windowSize={5}
-					renderItem={({ item: card }) => (
-						<CardTile
-							card={card}
-							size={tileSize}
-							hasWidget={bindings.some((binding) => binding.cardId === card.id)}
-							onOpen={props.onOpenCard}
-							onEdit={props.onEditCard}
-						/>
-					)}
-					ListHeaderComponent={header}
-					ListEmptyComponent={emptyState}
-					ListFooterComponent={(!hasSearch && widgetHint) || null}
-					keyboardShouldPersistTaps="handled"
-					keyboardDismissMode="on-drag"
-					columnWrapperStyle={styles.row}
-					contentContainerStyle={[
-						styles.content,
-						{ paddingHorizontal: margin },
-						hasCards && styles.aboveAddButton,
-					]}
+				<CardGrid
+					cards={matchingCards}
+					metrics={metrics}
+					scrollTarget={scrollTarget}
+					bottomPadding={hasCards ? ADD_BUTTON_SIZE + 2 * SIZES.screenMargin : 0}
+					header={header}
+					footer={footer}
+					emptyState={emptyState}
+					onOpenCard={props.onOpenCard}
+					onEditCard={props.onEditCard}
 				/>
 				{hasCards && (
 					<ScalePressable
 						aria-label={t("common.newCard")}
 						onPress={props.onCreateCard}
-						style={[styles.addButton, { right: margin, backgroundColor: colors.accent }]}
+						style={[
+							styles.addButton,
+							{
+								end: metrics.margin,
+								backgroundColor: colors.accent,
+								outlineColor: colors.background,
+							},
+						]}
 					>
 						<Icon name="add" size={26} color={colors.onAccent} />
 					</ScalePressable>
@@ -152,10 +161,11 @@ export function CardListScreen(props: CardListScreenProps) {
 
 const styles = StyleSheet.create({
 	body: { flex: 1 },
-	header: { gap: SIZES.gap, paddingBottom: SIZES.gap },
-	content: { flexGrow: 1 },
-	aboveAddButton: { paddingBottom: ADD_BUTTON_SIZE + 2 * SIZES.screenMargin },
-	row: { gap: SIZES.gap, paddingBottom: 20 },
+	search: { paddingBottom: SIZES.gap },
+	footer: { gap: 4 },
+	reorder: { alignSelf: "center" },
+	// At the top, where the keyboard does not cover it.
+	noResults: { paddingTop: 40 },
 	addButton: {
 		position: "absolute",
 		bottom: SIZES.screenMargin,
@@ -165,5 +175,8 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderRadius: CORNER_RADIUS.panel,
 		boxShadow: BOX_SHADOWS.floating,
+		// Separates the button from a tile of its own colour.
+		outlineWidth: 2,
+		outlineStyle: "solid",
 	},
 });

@@ -1,36 +1,37 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { CardThumbnail } from "@/components/cards/CodeTile";
+import { CodeThumbnail } from "@/components/cards/CodeThumbnail";
 import { Icon } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
-import { useIsLargeText } from "@/components/ui/windowClasses";
-import type { Card } from "@/domain/cards/card";
-import { summarizePayload } from "@/domain/cards/payload";
+import type { Card } from "@/domain/cards/cardSchema";
+import { getCardIcon, summarizeCard } from "@/domain/cards/description";
+import { getContrastingColor } from "@/domain/colors";
 import { useHaptics } from "@/stores/AppContext";
-import { useColors } from "@/theme/ThemeContext";
+import { CORNER_RADIUS } from "@/theme/metrics";
+
+const THUMBNAIL_SIZE = 50;
+
+/** Below this tile width, in dp, the thumbnail leaves the summary more space. */
+const MIN_REGULAR_WIDTH = 160;
+const NARROW_THUMBNAIL_SIZE = 40;
 
 type CardTileProps = {
 	card: Card;
-	size: number;
+	width: number;
+	height: number;
 	hasWidget: boolean;
 	onOpen(card: Card): void;
 	onEdit(card: Card): void;
 };
 
-export const CardTile = memo(function CardTile({
-	card,
-	size,
-	hasWidget,
-	onOpen,
-	onEdit,
-}: CardTileProps) {
+export const CardTile = memo(function CardTile(props: CardTileProps) {
+	const { card, width, height, hasWidget, onOpen, onEdit } = props;
 	const { t } = useTranslation();
-	const colors = useColors();
 	const playHaptic = useHaptics();
-	const nameLineCount = useIsLargeText() ? 2 : 1;
-	const summary = summarizePayload(card.type, card.payload);
+	const color = getContrastingColor(card.accentColor);
+	const summary = summarizeCard(card);
 	const hintParts = [t(`types.${card.type}.label`), summary, hasWidget && t("list.hasWidget")];
 	return (
 		<ScalePressable
@@ -43,33 +44,52 @@ export const CardTile = memo(function CardTile({
 				playHaptic("longPress");
 				onEdit(card);
 			}}
-			style={{ width: size }}
+			style={[styles.tile, { width, height, backgroundColor: card.accentColor }]}
 		>
-			<CardThumbnail card={card} size={size} />
-			<View style={styles.details}>
-				<View style={styles.icon}>
-					<Icon name={card.type} size={16} />
-				</View>
-				<View style={styles.text}>
-					<Text variant="compactButton" numberOfLines={nameLineCount}>
-						{card.name}
-					</Text>
-					<Text variant="caption" tone="textSecondary" numberOfLines={1}>
+			<View style={styles.nameRow}>
+				<Text variant="tileName" numberOfLines={2} style={[styles.fill, { color }]}>
+					{card.name}
+				</Text>
+				{hasWidget && (
+					<View testID="widget-marker" style={styles.marker}>
+						<Icon name="pin" size={15} color={color} />
+					</View>
+				)}
+			</View>
+			<View style={styles.contentRow}>
+				<View style={[styles.fill, styles.summary]}>
+					<Icon name={getCardIcon(card)} size={16} color={color} />
+					<Text
+						variant="caption"
+						numberOfLines={1}
+						isLeftToRight={card.type === "barcode" || card.type === "phone"}
+						style={[styles.summaryText, { color }]}
+					>
 						{summary}
 					</Text>
 				</View>
-				{hasWidget && (
-					<View testID="widget-marker" style={styles.icon}>
-						<Icon name="pin" size={16} color={colors.accent} />
-					</View>
-				)}
+				<CodeThumbnail
+					code={card}
+					size={width < MIN_REGULAR_WIDTH ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+				/>
 			</View>
 		</ScalePressable>
 	);
 });
 
 const styles = StyleSheet.create({
-	details: { flexDirection: "row", gap: 7, paddingTop: 10, paddingHorizontal: 4 },
-	icon: { paddingTop: 2 },
-	text: { flex: 1, gap: 1 },
+	tile: {
+		justifyContent: "space-between",
+		paddingTop: 11,
+		paddingBottom: 9,
+		paddingStart: 14,
+		paddingEnd: 10,
+		borderRadius: CORNER_RADIUS.tile,
+	},
+	fill: { flex: 1 },
+	nameRow: { flexDirection: "row", gap: 4 },
+	marker: { padding: 2 },
+	contentRow: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
+	summary: { alignItems: "flex-start", gap: 2, paddingBottom: 2 },
+	summaryText: { maxWidth: "100%" },
 });

@@ -7,11 +7,12 @@ import { PanelItem } from "@/components/ui/Panel";
 import { Screen, screenStyles, useBottomPadding } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
-import { useToast } from "@/components/ui/Toast";
-import type { Card } from "@/domain/cards/card";
+import { useWriteFeedback } from "@/components/useWriteFeedback";
+import type { Card } from "@/domain/cards/cardSchema";
 import { useCards, useHaptics, useStores } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
+import { useDragWindow } from "./useDragWindow";
 
 /** Long enough that a scroll does not start a drag. */
 const DRAG_DELAY_MS = 200;
@@ -21,9 +22,10 @@ type OrderRowProps = {
 	index: number;
 	cardCount: number;
 	onMove(toIndex: number): void;
+	onDragStart(): void;
 };
 
-function OrderRow({ card, index, cardCount, onMove }: OrderRowProps) {
+function OrderRow({ card, index, cardCount, onMove, onDragStart }: OrderRowProps) {
 	const { t } = useTranslation();
 	const { textSecondary } = useColors();
 	const playHaptic = useHaptics();
@@ -48,6 +50,7 @@ function OrderRow({ card, index, cardCount, onMove }: OrderRowProps) {
 			delayLongPress={DRAG_DELAY_MS}
 			onLongPress={() => {
 				playHaptic("longPress");
+				onDragStart();
 				startDrag();
 			}}
 			style={styles.row}
@@ -64,13 +67,14 @@ export function CardOrderScreen({ onClose }: { onClose(): void }) {
 	const stores = useStores();
 	const cards = useCards();
 	const playHaptic = useHaptics();
-	const showToast = useToast();
+	const reportWrite = useWriteFeedback();
 	const paddingBottom = useBottomPadding();
+	const { windowSize, onViewableItemsChanged, startDrag, endDrag } = useDragWindow();
 
 	function moveCard(fromIndex: number, toIndex: number) {
-		if (!stores.cards.getState().moveCard(fromIndex, toIndex)) {
+		endDrag();
+		if (!reportWrite(stores.cards.getState().moveCard(fromIndex, toIndex))) {
 			// The list has already moved the row, so it no longer shows the stored order.
-			showToast(t("common.writeFailed"));
 			onClose();
 			return;
 		}
@@ -97,10 +101,12 @@ export function CardOrderScreen({ onClose }: { onClose(): void }) {
 						index={index}
 						cardCount={cards.length}
 						onMove={(toIndex) => moveCard(index, toIndex)}
+						onDragStart={() => startDrag(index)}
 					/>
 				)}
 				onReorder={({ from, to }) => moveCard(from, to)}
-				windowSize={5}
+				windowSize={windowSize}
+				onViewableItemsChanged={onViewableItemsChanged}
 				contentContainerStyle={[screenStyles.column, { paddingBottom }]}
 			/>
 		</Screen>

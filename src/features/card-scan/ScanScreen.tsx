@@ -18,12 +18,12 @@ const PROBLEM_ICONS: Partial<Record<ScanProblem, IconName>> = {
 export function ScanScreen(props: ScanFlowOptions) {
 	const { t } = useTranslation();
 	const { system } = useServices();
-	const { state, showProblem, selectCode, handleCodes, openCamera, openPhoto } = useScanFlow(props);
+	const { state, showProblem, selectCode, handleFrame, openCamera, openPhoto } = useScanFlow(props);
 
 	if (state.step === "viewfinder") {
 		return (
 			<Viewfinder
-				onScan={handleCodes}
+				onScan={handleFrame}
 				onError={() => showProblem("unavailable")}
 				onPhoto={openPhoto}
 				onClose={props.onClose}
@@ -40,7 +40,7 @@ export function ScanScreen(props: ScanFlowOptions) {
 				{state.step === "problem" && (
 					<StatusMessage
 						icon={PROBLEM_ICONS[state.problem] ?? "warning"}
-						title={t(`scan.problems.${state.problem}.title`, { format: state.formatLabel })}
+						title={t(`scan.problems.${state.problem}.title`, { format: state.format })}
 						message={t(`scan.problems.${state.problem}.advice`)}
 					>
 						{state.problem === "permissionDenied" ? (

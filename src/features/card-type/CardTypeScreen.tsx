@@ -1,32 +1,80 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { IconBox } from "@/components/ui/Icon";
+import { Icon, IconBox } from "@/components/ui/Icon";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
 import { ScreenHeader, ScreenTitle } from "@/components/ui/ScreenHeader";
 import { SectionLabel, Text } from "@/components/ui/Text";
-import { useIsLargeText } from "@/components/ui/windowClasses";
-import { CARD_TYPES, type CardType } from "@/domain/cards/payload";
-import { BOX_SHADOWS, CORNER_RADIUS, SIZES } from "@/theme/metrics";
+import { useIsLargeText } from "@/components/ui/windowArea";
+import type { CardType } from "@/domain/cards/cardSchema";
+import { CARD_TYPES } from "@/domain/cards/cardTypes";
+import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
+
+export type CardSource = "camera" | "photo" | "file";
 
 type CardTypeScreenProps = {
 	onSelect(type: CardType): void;
-	/** Without it, the screen does not offer to scan. */
-	onScan?(source: "camera" | "photo"): void;
+	/** Without it, the screen offers only the types. */
+	onSelectSource?(source: CardSource): void;
 	onClose(): void;
 };
 
-export function CardTypeScreen({ onSelect, onScan, onClose }: CardTypeScreenProps) {
+function ScanButton({ onPress }: { onPress(): void }) {
 	const { t } = useTranslation();
-	const backgroundColor = useColors().surface;
+	const { accent, onAccent } = useColors();
+	return (
+		<ScalePressable
+			aria-label={t("scan.fromCamera")}
+			accessibilityHint={t("scan.fromCameraHint")}
+			onPress={onPress}
+			style={[styles.scan, { backgroundColor: accent }]}
+		>
+			<Icon name="scan" size={32} color={onAccent} />
+			<View style={styles.text}>
+				<Text variant="button" tone="onAccent" style={styles.scanTitle}>
+					{t("scan.fromCamera")}
+				</Text>
+				<Text variant="caption" tone="onAccent">
+					{t("scan.fromCameraHint")}
+				</Text>
+			</View>
+		</ScalePressable>
+	);
+}
+
+export function CardTypeScreen({ onSelect, onSelectSource, onClose }: CardTypeScreenProps) {
+	const { t } = useTranslation();
+	const { surface: backgroundColor, border: borderColor } = useColors();
 	const cellStyle = useIsLargeText() ? styles.fullCell : styles.halfCell;
 	return (
 		<Screen>
 			<ScreenHeader onBack={onClose} />
 			<ScreenBody>
 				<ScreenTitle>{t("common.newCard")}</ScreenTitle>
+				{onSelectSource && (
+					<>
+						<ScanButton onPress={() => onSelectSource("camera")} />
+						<View style={styles.grid}>
+							<Button
+								label={t("scan.fromPhoto")}
+								icon="photo"
+								variant="secondary"
+								onPress={() => onSelectSource("photo")}
+								style={cellStyle}
+							/>
+							<Button
+								label={t("scan.fromFile")}
+								icon="file"
+								variant="secondary"
+								onPress={() => onSelectSource("file")}
+								style={cellStyle}
+							/>
+						</View>
+						<SectionLabel>{t("scan.orMakeOne")}</SectionLabel>
+					</>
+				)}
 				<View style={styles.grid}>
 					{CARD_TYPES.map((type) => (
 						<ScalePressable
@@ -34,39 +82,15 @@ export function CardTypeScreen({ onSelect, onScan, onClose }: CardTypeScreenProp
 							aria-label={t(`types.${type}.label`)}
 							accessibilityHint={t(`types.${type}.hint`)}
 							onPress={() => onSelect(type)}
-							style={[cellStyle, styles.type, { backgroundColor }]}
+							style={[cellStyle, styles.type, { backgroundColor, borderColor }]}
 						>
 							<IconBox name={type} isAccented />
-							<Text variant="row" style={styles.typeLabel}>
+							<Text variant="row" style={styles.text}>
 								{t(`types.${type}.label`)}
-							</Text>
-							<Text variant="caption" tone="textSecondary">
-								{t(`types.${type}.hint`)}
 							</Text>
 						</ScalePressable>
 					))}
 				</View>
-				{onScan && (
-					<>
-						<SectionLabel>{t("scan.sectionTitle")}</SectionLabel>
-						<View style={styles.grid}>
-							<Button
-								label={t("scan.fromCamera")}
-								icon="scan"
-								variant="secondary"
-								onPress={() => onScan("camera")}
-								style={cellStyle}
-							/>
-							<Button
-								label={t("scan.fromPhoto")}
-								icon="photo"
-								variant="secondary"
-								onPress={() => onScan("photo")}
-								style={cellStyle}
-							/>
-						</View>
-					</>
-				)}
 			</ScreenBody>
 		</Screen>
 	);
@@ -76,11 +100,25 @@ const styles = StyleSheet.create({
 	grid: { flexDirection: "row", flexWrap: "wrap", gap: SIZES.gap },
 	halfCell: { flexBasis: "40%", flexGrow: 1 },
 	fullCell: { flexBasis: "100%" },
-	type: {
-		padding: 14,
+	scan: {
+		minHeight: 84,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 16,
+		paddingHorizontal: 18,
 		paddingVertical: SIZES.gap,
-		borderRadius: CORNER_RADIUS.panel,
-		boxShadow: BOX_SHADOWS.card,
+		borderRadius: CORNER_RADIUS.tile,
 	},
-	typeLabel: { marginTop: SIZES.gap },
+	scanTitle: { fontSize: 19, lineHeight: 26 },
+	text: { flex: 1 },
+	type: {
+		minHeight: 72,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 10,
+		paddingStart: SIZES.gap,
+		paddingEnd: 4,
+		borderWidth: 1,
+		borderRadius: CORNER_RADIUS.panel,
+	},
 });

@@ -1,34 +1,26 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Screen, ScreenFooter } from "@/components/ui/Screen";
+import { useStore } from "zustand";
+import { Screen } from "@/components/ui/Screen";
 import { useBackHandler, useIsScreenVisible } from "@/components/ui/ScreenScope";
-import { useIsLargeText } from "@/components/ui/windowClasses";
-import type { Card } from "@/domain/cards/card";
+import { useWindowArea } from "@/components/ui/windowArea";
+import type { Card } from "@/domain/cards/cardSchema";
+import { getBarcodeNumber, listCardValues } from "@/domain/cards/description";
 import { isDarkColor } from "@/domain/colors";
-import { isBarcode } from "@/domain/symbols/symbol";
-import { useServices } from "@/stores/AppContext";
+import { useServices, useStores, useWidgetCardIds } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
 import { ImageCapture } from "./ImageCapture";
 import { useImageSharing } from "./useImageSharing";
+import { ViewerCaption } from "./ViewerCaption";
 import { ViewerCode } from "./ViewerCode";
-import { ViewerActionRow, ViewerToolbar } from "./ViewerControls";
-import { RotatedCaption, ViewerDetails } from "./ViewerDetails";
+import { ViewerFooter, ViewerToolbar } from "./ViewerControls";
+import { ViewerDetails } from "./ViewerDetails";
+import { ViewerMenu } from "./ViewerMenu";
 import { getViewerColors } from "./viewerColors";
-import { layOutViewer, shouldStartRotated, type ViewerArea } from "./viewerLayout";
+import { canRotate, layOutViewer, needsLongEdge } from "./viewerLayout";
 
-export type ViewerActions = {
-	onClose(): void;
-	onEdit(card: Card): void;
-	onAddWidget(card: Card): void;
-};
-
-/** From the window and not from a layout event, so that the first frame has the code. */
-function useViewerArea(): ViewerArea {
-	const { width, height, fontScale } = useWindowDimensions();
-	const { top, bottom, left, right } = useSafeAreaInsets();
-	return { width: width - left - right, height: height - top - bottom, fontScale };
-}
+export type ViewerActions = { onClose(): void; onEdit(): void; onAddWidget(): void };
 
 export function CardPresentation({
 	card,
@@ -36,39 +28,74 @@ export function CardPresentation({
 	onEdit,
 	onAddWidget,
 }: ViewerActions & { card: Card }) {
+	const { id, symbol } = card;
 	const { brightness } = useServices();
+	const { viewer } = useStores();
+	const { recordViewing } = viewer.getState();
+	const choices = useStore(viewer, (state) => state.entries.find(({ cardId }) => cardId === id));
+	const hasWidget = useWidgetCardIds().includes(id);
 	const isVisible = useIsScreenVisible();
-	const isLargeText = useIsLargeText();
-	const area = useViewerArea();
-	const [isRotationToggled, setIsRotationToggled] = useState(false);
+	// From the window and not from a layout event, so that the first frame has the code.
+	const area = useWindowArea();
+	const bottomInset = useSafeAreaInsets().bottom;
+	const [isMenuOpen, setIsMenuOpen] = useState(false);
 	const { isSharing, startSharing, shareImage } = useImageSharing(card.name);
 
 	useBackHandler(onClose);
 	useEffect(() => (isVisible ? brightness.acquireMaximum() : undefined), [isVisible, brightness]);
+	useEffect(() => recordViewing(id), [recordViewing, id]);
 
-	const isRotated = shouldStartRotated(card.symbol, area) !== isRotationToggled;
-	const layout = layOutViewer(card.symbol, area, isRotated);
+	const { isAlongLongEdge = needsLongEdge(symbol, area), isReduced = false } = choices ?? {};
+	const values = listCardValues(card);
+	const content = { symbol, hasNumber: getBarcodeNumber(card) !== null, valueCount: values.length };
+	const layout = layOutViewer(content, area, isAlongLongEdge);
+	const { arrangement, hasFooter, codeWidth } = layout;
 	const colors = getViewerColors(card);
-	const actionProps = { colors, onAddWidget: () => onAddWidget(card), onShare: startSharing };
-	const code = <ViewerCode card={card} layout={layout} textColor={colors.text} />;
+	const isAddInFooter = hasFooter && !hasWidget;
+	const columnWidth = {
+		rotated: area.height,
+		stacked: Math.min(area.width, SIZES.maxContentWidth),
+		split: Math.min(area.width - codeWidth, SIZES.maxContentWidth),
+	}[arrangement];
 
+	const code = (
+		<ViewerCode
+			card={card}
+			layout={layout}
+			textColor={colors.text}
+			isReduced={isReduced}
+			onToggleSize={() => recordViewing(id, { isReduced: !isReduced })}
+		/>
+	);
+
+	const caption = (
+		<ViewerCaption
+			card={card}
+			color={colors.text}
+			textWidth={(columnWidth - 2 * SIZES.screenMargin) / area.fontScale}
+			isNameSingleLine={!hasFooter}
+		/>
+	);
+
+	const rotate = () => recordViewing(id, { isAlongLongEdge: !isAlongLongEdge });
 	const toolbar = (
 		<ViewerToolbar
-			{...actionProps}
-			isVertical={isRotated}
-			hasActions={isRotated || isLargeText}
+			colors={colors.button}
+			isVertical={arrangement === "rotated"}
 			onClose={onClose}
-			onEdit={() => onEdit(card)}
-			onRotate={isBarcode(card.symbol) ? () => setIsRotationToggled(!isRotationToggled) : undefined}
+			onRotate={canRotate(symbol, area) ? rotate : undefined}
+			onShare={hasFooter ? undefined : startSharing}
+			onEdit={onEdit}
+			onOpenMenu={() => setIsMenuOpen(true)}
 		/>
 	);
 
 	const rotatedContent = (
 		<View style={[styles.row, { height: area.height }]}>
 			<View style={[styles.fill, styles.rotationFrame]}>
-				<View style={[styles.rotated, { width: layout.codeWidth }]}>
+				<View style={[styles.rotated, { width: area.height }]}>
 					{code}
-					<RotatedCaption card={card} color={colors.text} />
+					<View style={styles.rotatedCaption}>{caption}</View>
 				</View>
 			</View>
 			{toolbar}
@@ -77,26 +104,43 @@ export function CardPresentation({
 
 	const uprightContent = (
 		<View style={[styles.fill, styles.row]}>
-			{layout.arrangement === "split" && (
+			{arrangement === "split" && (
 				<View style={[styles.centered, { height: area.height }]}>{code}</View>
 			)}
-			<View style={styles.fill}>
+			<View style={[styles.fill, !hasFooter && { paddingBottom: bottomInset }]}>
 				{toolbar}
 				<View style={[styles.fill, styles.centered]}>
-					{layout.arrangement === "stacked" && (
-						<View style={isBarcode(card.symbol) && styles.aboveText}>{code}</View>
+					{arrangement === "stacked" && (
+						<View
+							style={symbol.kind !== "matrix" && (hasFooter ? styles.wideGap : styles.narrowGap)}
+						>
+							{code}
+						</View>
 					)}
-					<ViewerDetails card={card} color={colors.text} />
+					<ViewerDetails card={card} values={values} colors={colors} caption={caption} />
 				</View>
-				<ScreenFooter>{!isLargeText && <ViewerActionRow {...actionProps} />}</ScreenFooter>
+				{hasFooter && (
+					<ViewerFooter
+						colors={colors.button}
+						onAddWidget={isAddInFooter ? onAddWidget : undefined}
+						onShare={startSharing}
+					/>
+				)}
 			</View>
 		</View>
 	);
 
 	return (
 		<Screen background={{ color: card.bgColor, isDark: isDarkColor(card.bgColor) }}>
-			{isRotated ? rotatedContent : uprightContent}
+			{arrangement === "rotated" ? rotatedContent : uprightContent}
 			{isSharing && <ImageCapture card={card} onCapture={shareImage} />}
+			{isMenuOpen && (
+				<ViewerMenu
+					card={card}
+					onAddWidget={isAddInFooter ? undefined : onAddWidget}
+					onClose={() => setIsMenuOpen(false)}
+				/>
+			)}
 		</Screen>
 	);
 }
@@ -105,7 +149,9 @@ const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	row: { flexDirection: "row" },
 	centered: { justifyContent: "center" },
-	aboveText: { marginBottom: SIZES.screenMargin },
+	wideGap: { marginBottom: 24 },
+	narrowGap: { marginBottom: 8 },
 	rotationFrame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
 	rotated: { position: "absolute", transform: [{ rotate: "90deg" }] },
+	rotatedCaption: { paddingTop: 8, paddingHorizontal: SIZES.screenMargin },
 });

@@ -9,7 +9,7 @@ import { CardPresentation, type ViewerActions } from "./CardPresentation";
 export function CardViewerScreen({ cardId, ...actions }: ViewerActions & { cardId: string }) {
 	const { t } = useTranslation();
 	const card = useCard(cardId);
-	// The key resets the rotation, the size and the password when another card replaces this one.
+	// The key hides a revealed password and closes the menu when another card replaces this one.
 	if (card) return <CardPresentation key={card.id} card={card} {...actions} />;
 	return (
 		<Screen>

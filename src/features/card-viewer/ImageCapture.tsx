@@ -2,14 +2,27 @@ import { useRef } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { SymbolImage } from "@/components/cards/SymbolImage";
-import type { Card } from "@/domain/cards/card";
-import { isBarcode } from "@/domain/symbols/symbol";
-import { layOutSymbol } from "@/domain/symbols/symbolLayout";
+import type { Card } from "@/domain/cards/cardSchema";
+import { type CodeSymbol, getModuleHeight, getModuleWidth } from "@/domain/symbols/symbol";
+import { layOutSymbol, layOutWholePixels } from "@/domain/symbols/symbolLayout";
 
 // In pixels.
-const IMAGE_WIDTH = 1024;
-const BARCODE_IMAGE_HEIGHT = 512;
+const MIN_IMAGE_WIDTH = 1024;
 const BAR_HEIGHT = 384;
+const BARCODE_MARGIN = 64;
+
+/** A barcode uses whole pixels, because the receiver may scale the image again. */
+function layOutImage(symbol: CodeSymbol) {
+	const width = Math.max(MIN_IMAGE_WIDTH, getModuleWidth(symbol));
+	const layOut = symbol.kind === "matrix" ? layOutSymbol : layOutWholePixels;
+	const moduleSize = layOut(symbol, width)?.moduleSize ?? 1;
+	const codeHeight = Math.round(getModuleHeight(symbol) * moduleSize) || BAR_HEIGHT;
+	return {
+		width,
+		height: codeHeight + (symbol.kind === "matrix" ? 0 : 2 * BARCODE_MARGIN),
+		layOut,
+	};
+}
 
 type ImageCaptureProps = {
 	card: Card;
@@ -21,23 +34,20 @@ type ImageCaptureProps = {
 export function ImageCapture({ card, onCapture }: ImageCaptureProps) {
 	const viewRef = useRef<View>(null);
 	const hasStartedRef = useRef(false);
-	const imageHeight = isBarcode(card.symbol) ? BARCODE_IMAGE_HEIGHT : IMAGE_WIDTH;
+	const { width, height, layOut } = layOutImage(card.symbol);
 	// view-shot draws at the view's pixel size and rescales, so the view has the image's pixel size.
 	const density = PixelRatio.get();
-	const size = { width: IMAGE_WIDTH / density, height: imageHeight / density };
+	const size = { width: width / density, height: height / density };
 
 	async function captureImage(): Promise<string> {
-		if (!layOutSymbol(card.symbol, IMAGE_WIDTH)) {
-			throw new Error(`columnCount ${card.symbol.columnCount} does not fit in ${IMAGE_WIDTH} px`);
-		}
 		// The layout event can precede the mounting of the native view.
 		await new Promise(requestAnimationFrame);
 		// base64, because view-shot's temporary file can be in the external cache.
 		return captureRef(viewRef, {
 			format: "png",
 			result: "base64",
-			width: IMAGE_WIDTH,
-			height: imageHeight,
+			width,
+			height,
 		});
 	}
 
@@ -60,11 +70,12 @@ export function ImageCapture({ card, onCapture }: ImageCaptureProps) {
 				color={card.fgColor}
 				width={size.width}
 				barHeight={BAR_HEIGHT / density}
+				layOut={layOut}
 			/>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	image: { position: "absolute", top: 0, left: -2 * IMAGE_WIDTH, justifyContent: "center" },
+	image: { position: "absolute", top: -2 * MIN_IMAGE_WIDTH, start: 0, justifyContent: "center" },
 });

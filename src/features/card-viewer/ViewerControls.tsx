@@ -1,80 +1,72 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/Button";
+import { Button, type ButtonColors } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
+import { ScreenFooter } from "@/components/ui/Screen";
 import { SIZES } from "@/theme/metrics";
-import type { ViewerColors } from "./viewerColors";
 
-type ActionProps = { colors: ViewerColors; onAddWidget(): void; onShare(): void };
-
-type ViewerToolbarProps = ActionProps & {
+type ViewerToolbarProps = {
+	colors: ButtonColors;
 	isVertical: boolean;
-	/** Adds the two actions as icons, where `ViewerActionRow` has no space. */
-	hasActions: boolean;
 	onClose(): void;
-	onEdit(): void;
-	/** Undefined for a QR code. */
+	/** Each of these two has a button only when it is given. */
 	onRotate: (() => void) | undefined;
+	onShare: (() => void) | undefined;
+	onEdit(): void;
+	onOpenMenu(): void;
 };
 
 export function ViewerToolbar(props: ViewerToolbarProps) {
-	const { isVertical, hasActions, onClose, onEdit, onRotate, onAddWidget, onShare } = props;
+	const { colors, isVertical, onClose, onRotate, onShare, onEdit, onOpenMenu } = props;
 	const { t } = useTranslation();
-	const { tintedButton, filledButton } = props.colors;
 	return (
 		<View style={isVertical ? styles.verticalToolbar : styles.toolbar}>
-			<IconButton icon="close" label={t("common.close")} colors={tintedButton} onPress={onClose} />
+			<IconButton icon="close" label={t("common.close")} colors={colors} onPress={onClose} />
 			<View style={styles.spacer} />
 			{onRotate && (
-				<IconButton
-					icon="rotate"
-					label={t("viewer.rotate")}
-					colors={tintedButton}
-					onPress={onRotate}
-				/>
+				<IconButton icon="rotate" label={t("viewer.rotate")} colors={colors} onPress={onRotate} />
 			)}
-			<IconButton icon="edit" label={t("common.edit")} colors={tintedButton} onPress={onEdit} />
-			{hasActions && (
-				<>
-					<IconButton
-						icon="pin"
-						label={t("widget.addToHomeScreen")}
-						colors={tintedButton}
-						onPress={onAddWidget}
-					/>
-					<IconButton
-						icon="share"
-						label={t("viewer.share")}
-						colors={filledButton}
-						onPress={onShare}
-					/>
-				</>
+			{onShare && (
+				<IconButton icon="share" label={t("viewer.share")} colors={colors} onPress={onShare} />
 			)}
+			<IconButton icon="edit" label={t("common.edit")} colors={colors} onPress={onEdit} />
+			<IconButton icon="menu" label={t("viewer.more")} colors={colors} onPress={onOpenMenu} />
 		</View>
 	);
 }
 
-export function ViewerActionRow({ colors, onAddWidget, onShare }: ActionProps) {
+type ViewerFooterProps = {
+	colors: ButtonColors;
+	/** Undefined when the action is in the menu. */
+	onAddWidget: (() => void) | undefined;
+	onShare(): void;
+};
+
+export function ViewerFooter({ colors, onAddWidget, onShare }: ViewerFooterProps) {
 	const { t } = useTranslation();
 	return (
-		<View style={styles.actions}>
-			<Button
-				label={t("widget.addToHomeScreen")}
-				icon="pin"
-				variant="secondary"
-				colors={colors.tintedButton}
-				onPress={onAddWidget}
-				style={styles.addAction}
-			/>
-			<Button
-				label={t("viewer.share")}
-				icon="share"
-				variant="secondary"
-				colors={colors.filledButton}
-				onPress={onShare}
-				style={styles.shareAction}
-			/>
-		</View>
+		<ScreenFooter>
+			<View style={styles.actions}>
+				{onAddWidget && (
+					<Button
+						label={t("widget.addToHomeScreen")}
+						icon="pin"
+						variant="secondary"
+						colors={colors}
+						onPress={onAddWidget}
+						style={styles.addAction}
+					/>
+				)}
+				<Button
+					label={t("viewer.share")}
+					icon="share"
+					variant="secondary"
+					colors={colors}
+					onPress={onShare}
+					style={styles.shareAction}
+				/>
+			</View>
+		</ScreenFooter>
 	);
 }
 
@@ -92,8 +84,8 @@ const styles = StyleSheet.create({
 		gap: 8,
 		paddingVertical: SIZES.gap,
 	},
-	spacer: { flex: 1 },
+	spacer: { flex: 1, marginHorizontal: -4 },
 	actions: { flexDirection: "row", gap: 10 },
-	addAction: { flex: 3 },
-	shareAction: { flex: 2 },
+	addAction: { flexGrow: 1, flexShrink: 1 },
+	shareAction: { flexGrow: 2 },
 });

@@ -1,108 +1,69 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/Button";
+import { type ReactNode, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { screenStyles } from "@/components/ui/Screen";
-import { useIsScreenVisible } from "@/components/ui/ScreenScope";
-import { Text } from "@/components/ui/Text";
-import { useToast } from "@/components/ui/Toast";
-import { formatBarcodeValue } from "@/domain/cards/barcode";
-import { type Card, getEncodedText } from "@/domain/cards/card";
-import { maskWifiPassword } from "@/domain/cards/secrets";
-import { useServices } from "@/stores/AppContext";
+import type { Card } from "@/domain/cards/cardSchema";
+import type { CardValue } from "@/domain/cards/description";
+import { CORNER_RADIUS } from "@/theme/metrics";
+import { EncodedText } from "./EncodedText";
+import { ValueRow } from "./ValueRow";
+import type { ViewerColors } from "./viewerColors";
 
-const MAX_LARGE_TEXT_LENGTH = 22;
+type ViewerDetailsProps = {
+	card: Card;
+	values: CardValue[];
+	colors: ViewerColors;
+	caption: ReactNode;
+};
 
-type ViewerDetailsProps = { card: Card; color: string };
+/** Everything under the code. It scrolls, and the code does not. */
+export function ViewerDetails({ card, values, colors, caption }: ViewerDetailsProps) {
+	const scrollRef = useRef<ScrollView>(null);
+	const measurementsRef = useRef({ viewportHeight: 0, panelTop: 0 });
 
-function EncodedText({ card, color, text }: ViewerDetailsProps & { text: string }) {
-	const displayText =
-		card.type === "barcode" && text === card.payload.value
-			? formatBarcodeValue(card.payload)
-			: text;
-	const isLarge = card.type === "barcode" && displayText.length <= MAX_LARGE_TEXT_LENGTH;
-	return (
-		<Text variant={isLarge ? "largeCode" : "code"} isCentered style={{ color }}>
-			{displayText}
-		</Text>
-	);
-}
-
-/** The name and value under a rotated barcode. */
-export function RotatedCaption({ card, color }: ViewerDetailsProps) {
-	return (
-		<View style={styles.caption}>
-			<Text role="heading" variant="button" isCentered numberOfLines={1} style={{ color }}>
-				{card.name}
-			</Text>
-			<EncodedText card={card} color={color} text={maskWifiPassword(getEncodedText(card))} />
-		</View>
-	);
-}
-
-export function ViewerDetails({ card, color }: ViewerDetailsProps) {
-	const { t } = useTranslation();
-	const { clipboard } = useServices();
-	const showToast = useToast();
-	const isVisible = useIsScreenVisible();
-	const [isRevealed, setIsRevealed] = useState(false);
-	if (isRevealed && !isVisible) setIsRevealed(false);
-
-	const text = getEncodedText(card);
-	const maskedText = maskWifiPassword(text);
-	const hasPassword = maskedText !== text;
-	const buttonColors = { background: "transparent", content: color };
-
-	function copyText() {
-		clipboard.writeText(text).then(
-			() => showToast(t("viewer.copied")),
-			() => showToast(t("viewer.copyFailed")),
-		);
+	/** A revealed password can wrap, and so grow out of view. */
+	function scrollToRow(rowBottom: number) {
+		const { viewportHeight, panelTop } = measurementsRef.current;
+		const y = panelTop + rowBottom - viewportHeight;
+		if (y > 0) scrollRef.current?.scrollTo({ y, animated: false });
 	}
 
 	return (
-		<>
-			<ScrollView
-				tabIndex={0}
-				persistentScrollbar
-				style={styles.scroll}
-				contentContainerStyle={[screenStyles.column, styles.text]}
-			>
-				<Text role="heading" variant="heading" isCentered style={{ color }}>
-					{card.name}
-				</Text>
-				<Pressable accessible={false} tabIndex={-1} onPress={() => setIsRevealed(true)}>
-					<EncodedText card={card} color={color} text={isRevealed ? text : maskedText} />
-				</Pressable>
-			</ScrollView>
-			<View style={styles.actions}>
-				{hasPassword && (
-					<Button
-						label={t(isRevealed ? "common.hidePassword" : "common.showPassword")}
-						icon={isRevealed ? "hide" : "show"}
-						variant="plain"
-						colors={buttonColors}
-						onPress={() => setIsRevealed(!isRevealed)}
-					/>
-				)}
-				{/* Android previews the clipboard on screen, which would reveal a hidden password. */}
-				{(isRevealed || !hasPassword) && (
-					<Button
-						label={t("viewer.copy")}
-						icon="copy"
-						variant="plain"
-						colors={buttonColors}
-						onPress={copyText}
-					/>
-				)}
-			</View>
-		</>
+		<ScrollView
+			ref={scrollRef}
+			tabIndex={0}
+			persistentScrollbar
+			onLayout={({ nativeEvent }) => {
+				measurementsRef.current.viewportHeight = nativeEvent.layout.height;
+			}}
+			style={styles.scroll}
+			contentContainerStyle={screenStyles.column}
+		>
+			{caption}
+			{values.length > 0 && (
+				<View
+					onLayout={({ nativeEvent }) => {
+						measurementsRef.current.panelTop = nativeEvent.layout.y;
+					}}
+					style={[styles.panel, { backgroundColor: colors.panel }]}
+				>
+					{values.map((value, index) => (
+						<ValueRow
+							// biome-ignore lint/suspicious/noArrayIndexKey: imported labels can repeat, and the rows never move.
+							key={index}
+							value={value}
+							colors={colors}
+							hasSeparator={index > 0}
+							onRevealed={scrollToRow}
+						/>
+					))}
+				</View>
+			)}
+			<EncodedText card={card} values={values} color={colors.secondaryText} />
+		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
 	scroll: { flexGrow: 0 },
-	text: { gap: 8 },
-	actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 12 },
-	caption: { gap: 2, paddingTop: 12, paddingHorizontal: 16 },
+	panel: { marginTop: 8, borderRadius: CORNER_RADIUS.panel },
 });

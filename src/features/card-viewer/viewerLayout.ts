@@ -1,56 +1,79 @@
-import { type CodeSymbol, isBarcode } from "@/domain/symbols/symbol";
-import { getMinScanWidth } from "@/domain/symbols/symbolLayout";
+import type { WindowArea } from "@/components/ui/windowArea";
+import { type CodeSymbol, getModuleHeight, getModuleWidth } from "@/domain/symbols/symbol";
+import { fitSymbolWidth, getMinScanWidth } from "@/domain/symbols/symbolLayout";
 import { SIZES } from "@/theme/metrics";
 
-// In dp.
+// In dp. The heights of text are at the default font scale.
 const FOOTER_HEIGHT = 80;
-const MIN_DETAILS_HEIGHT = 124;
+const NAME_HEIGHT = 44;
+const NUMBER_HEIGHT = 50;
+const VALUE_HEIGHT = 64;
 const MIN_SIDE_PANEL_WIDTH = 280;
-const ROTATED_CAPTION_HEIGHT = 80;
-const MIN_BAR_HEIGHT = 64;
+const MIN_HEIGHT_WITH_FOOTER = 480;
+const MIN_CODE_HEIGHT = 64;
 const MAX_BAR_HEIGHT = 260;
 
-/** The window without its insets. */
-export type ViewerArea = { width: number; height: number; fontScale: number };
+/** Text never leaves a matrix code less than this share of the width. */
+const MIN_MATRIX_SHARE = 0.7;
+
+/** A network and its password. Further values scroll. */
+const RESERVED_VALUE_COUNT = 2;
+
+export type ViewerContent = { symbol: CodeSymbol; hasNumber: boolean; valueCount: number };
 
 export type ViewerLayout = {
-	/** "stacked" has the details under the code, and "split" has them beside it. */
+	/** "stacked" has the text under the code, and "split" has it beside the code. */
 	arrangement: "stacked" | "split" | "rotated";
+	/** Otherwise the footer's actions are in the toolbar and its menu. */
+	hasFooter: boolean;
 	codeWidth: number;
-	barHeight: number;
+	codeHeight: number;
 };
 
-/** True for a barcode that is too dense for the width, when the height offers more. */
-export function shouldStartRotated(symbol: CodeSymbol, { width, height }: ViewerArea): boolean {
-	return isBarcode(symbol) && height > width && getMinScanWidth(symbol) > width;
+/** In landscape a barcode already lies along the long edge. */
+export function canRotate(symbol: CodeSymbol, { width, height }: WindowArea): boolean {
+	return symbol.kind !== "matrix" && height > width;
 }
 
-function limitBarHeight(availableHeight: number): number {
-	return Math.floor(Math.max(MIN_BAR_HEIGHT, Math.min(availableHeight, MAX_BAR_HEIGHT)));
+/** Until the user chooses, a barcode lies along the long edge only if the short one is too short. */
+export function needsLongEdge(symbol: CodeSymbol, { width, height }: WindowArea): boolean {
+	return getMinScanWidth(symbol) > Math.min(width, height);
 }
 
-/** Gives the code all the space that the controls and the first lines of text leave. */
+function fitCode(symbol: CodeSymbol, maxWidth: number, availableHeight: number) {
+	const maxHeight = Math.max(MIN_CODE_HEIGHT, availableHeight);
+	const codeWidth = fitSymbolWidth(symbol, maxWidth, maxHeight);
+	const codeHeight =
+		symbol.kind === "linear"
+			? Math.floor(Math.min(maxHeight, maxWidth / 2, MAX_BAR_HEIGHT))
+			: (codeWidth * getModuleHeight(symbol)) / getModuleWidth(symbol);
+	return { codeWidth, codeHeight };
+}
+
+/** Gives the code all the space that the controls, the number and the first values leave. */
 export function layOutViewer(
-	symbol: CodeSymbol,
-	area: ViewerArea,
-	isRotated: boolean,
+	{ symbol, hasNumber, valueCount }: ViewerContent,
+	area: WindowArea,
+	isAlongLongEdge: boolean,
 ): ViewerLayout {
 	const { width, height, fontScale } = area;
-	if (isRotated) {
-		const barHeight = limitBarHeight(width - SIZES.header - ROTATED_CAPTION_HEIGHT * fontScale);
-		return { arrangement: "rotated", codeWidth: height, barHeight };
+	const captionHeight = (NAME_HEIGHT + (hasNumber ? NUMBER_HEIGHT : 0)) * fontScale;
+	if (isAlongLongEdge && canRotate(symbol, area)) {
+		const code = fitCode(symbol, height, width - SIZES.header - captionHeight);
+		return { arrangement: "rotated", hasFooter: false, ...code };
 	}
-	const stackedHeight = height - SIZES.header - FOOTER_HEIGHT - MIN_DETAILS_HEIGHT * fontScale;
-	if (isBarcode(symbol)) {
-		const barHeight = limitBarHeight(Math.min(width / 2, stackedHeight));
-		return { arrangement: "stacked", codeWidth: width, barHeight };
+
+	const hasFooter = height / fontScale >= MIN_HEIGHT_WITH_FOOTER;
+	const freeHeight = height - SIZES.header - (hasFooter ? FOOTER_HEIGHT : 0) - captionHeight;
+	if (symbol.kind !== "matrix") {
+		return { arrangement: "stacked", hasFooter, ...fitCode(symbol, width, freeHeight) };
 	}
-	const stackedSize = Math.min(width, stackedHeight);
-	const splitSize = Math.min(height, width - MIN_SIDE_PANEL_WIDTH);
-	const codeWidth = Math.max(stackedSize, splitSize);
-	return {
-		arrangement: splitSize > stackedSize ? "split" : "stacked",
-		codeWidth,
-		barHeight: codeWidth,
-	};
+
+	const valuesHeight = Math.min(valueCount, RESERVED_VALUE_COUNT) * VALUE_HEIGHT * fontScale;
+	const minHeight = Math.min(width, height / 2) * MIN_MATRIX_SHARE;
+	const stacked = fitCode(symbol, width, Math.max(minHeight, freeHeight - valuesHeight));
+	const split = fitCode(symbol, width - MIN_SIDE_PANEL_WIDTH, height);
+	return split.codeWidth > stacked.codeWidth
+		? { arrangement: "split", hasFooter, ...split }
+		: { arrangement: "stacked", hasFooter, ...stacked };
 }

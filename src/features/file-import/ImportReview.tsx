@@ -1,129 +1,132 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet, View } from "react-native";
 import { CardRow, SelectableCardRow } from "@/components/cards/CardRow";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { PanelItem } from "@/components/ui/Panel";
 import { ScreenBody, ScreenFooter, screenStyles } from "@/components/ui/Screen";
 import { StatusMessage } from "@/components/ui/StatusMessage";
-import { SectionLabel, Text } from "@/components/ui/Text";
+import { SectionLabel } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
-import type { ImportCandidate, ImportPlan, RejectedRecord } from "@/domain/backup/importPlan";
+import { getContentFormat } from "@/domain/cards/content";
+import type { RejectedRecord } from "@/domain/importing/importResult";
+import { FORMATS } from "@/domain/symbols/formats";
 import { useRemainingCardCount } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
 import { RejectedRecordRow } from "./RejectedRecordRow";
+import { ReviewHeading } from "./ReviewHeading";
+import type { CompleteCandidate, Review } from "./review";
+import { useCardAddition } from "./useCardAddition";
 
-type ImportReviewProps = {
-	plan: ImportPlan;
-	/** The number of cards encoded so far, or null before the import starts. */
-	encodedCount: number | null;
-	onImport(candidates: ImportCandidate[]): void;
-	onUpgrade(): void;
-	onClose(): void;
-};
+/** After more cards than this, the problems would be out of view, so they come first. */
+const MAX_CARDS_BEFORE_PROBLEMS = 5;
 
-export function ImportReview({
-	plan,
-	encodedCount,
-	onImport,
-	onUpgrade,
-	onClose,
-}: ImportReviewProps) {
+type Row = CompleteCandidate | RejectedRecord;
+
+type ImportReviewProps = { review: Review; onImported(): void; onUpgrade(): void; onClose(): void };
+
+function rejectAsTooLong(card: CompleteCandidate, index: number): RejectedRecord {
+	const params = { format: FORMATS[getContentFormat(card)].label };
+	return { index, name: card.name, reason: "tooLong", params };
+}
+
+/** Everything that fits the plan starts selected, again after an upgrade. */
+function useSelection(candidates: CompleteCandidate[], limit: number) {
+	const [selection, setSelection] = useState<{ limit: number; ids: Set<string> } | null>(null);
+	const ids =
+		selection?.limit === limit
+			? selection.ids
+			: new Set(candidates.slice(0, limit).map(({ id }) => id));
+	const selectedCards = candidates.filter(({ id }) => ids.has(id));
+
+	/** Returns false if the plan has no space for another card. */
+	function toggleCard({ id }: CompleteCandidate): boolean {
+		const newIds = new Set(selectedCards.map((card) => card.id));
+		if (!newIds.delete(id)) newIds.add(id);
+		if (newIds.size <= limit) setSelection({ limit, ids: newIds });
+		return newIds.size <= limit;
+	}
+
+	return { selectedIds: ids, selectedCards, toggleCard };
+}
+
+export function ImportReview({ review, onImported, onUpgrade, onClose }: ImportReviewProps) {
 	const { t } = useTranslation();
 	const showToast = useToast();
 	const remainingCount = useRemainingCardCount();
-	const { candidates, rejectedRecords, existingCount } = plan;
-	const [checkedCards, setCheckedCards] = useState(() => candidates.slice(0, remainingCount));
-	const isOverLimit = candidates.length > remainingCount;
-	const selectedCards = isOverLimit
-		? candidates.filter((card) => checkedCards.includes(card))
-		: candidates;
+	const { encodedCount, tooLongCards, addCards, cancelAddition } = useCardAddition({
+		onImported,
+		onUpgrade,
+	});
+	const candidates = review.candidates.filter((card) => !tooLongCards.includes(card));
+	const rejectedRecords = [...review.rejectedRecords, ...tooLongCards.map(rejectAsTooLong)];
+	const { selectedIds, selectedCards, toggleCard } = useSelection(candidates, remainingCount);
 
-	// Problems come first: after thousands of cards, they would not be seen.
-	const sections = useMemo(() => {
-		const allSections: { title: string; data: (ImportCandidate | RejectedRecord)[] }[] = [
-			{ title: t("backup.rejectedSection"), data: rejectedRecords },
-			{ title: t("backup.newSection"), data: candidates },
-		];
-		return allSections.filter(({ data }) => data.length > 0);
-	}, [t, rejectedRecords, candidates]);
-
-	function toggleCard(card: ImportCandidate) {
-		if (checkedCards.includes(card))
-			setCheckedCards(checkedCards.filter((other) => other !== card));
-		else if (checkedCards.length < remainingCount) setCheckedCards([...checkedCards, card]);
-		else showToast(t("backup.selectionFull"));
-	}
-
-	function renderRow(item: ImportCandidate | RejectedRecord) {
-		if ("reason" in item) return <RejectedRecordRow record={item} />;
-		if (!isOverLimit || remainingCount === 0) return <CardRow card={item} />;
-		return (
-			<SelectableCardRow
-				card={item}
-				role="checkbox"
-				isSelected={checkedCards.includes(item)}
-				onPress={() => toggleCard(item)}
-			/>
-		);
-	}
-
-	const title =
-		candidates.length > 0
-			? t("backup.newCount", { count: candidates.length })
-			: t("backup.nothingNew");
-	const message =
-		existingCount > 0
-			? t("backup.existingCount", { count: existingCount })
-			: t("backup.keepsCards");
-
-	if (sections.length === 0) {
+	if (candidates.length === 0 && rejectedRecords.length === 0) {
 		return (
 			<ScreenBody>
-				<StatusMessage icon="check" title={title} message={message}>
+				<StatusMessage
+					icon="check"
+					title={t("import.nothingNew")}
+					message={t("import.existingCount", { count: review.existingCount })}
+				>
 					<Button label={t("common.done")} onPress={onClose} />
 				</StatusMessage>
 			</ScreenBody>
 		);
 	}
 
-	const header = (
-		<View style={styles.header}>
-			<Text role="heading" variant="heading" style={styles.text}>
-				{title}
-			</Text>
-			<Text tone="textSecondary" style={styles.text}>
-				{message}
-			</Text>
-			{isOverLimit && (
-				<Banner
-					tone="accent"
-					icon="pro"
-					title={
-						remainingCount > 0
-							? t("backup.chooseWithinLimit", { count: remainingCount })
-							: t("backup.planFull")
-					}
-					actions={[{ label: t("common.upgrade"), onPress: onUpgrade }]}
-				/>
-			)}
-		</View>
-	);
+	const sections: { key: string; title: string; data: Row[] }[] = [
+		{ key: "new", title: t("import.newSection"), data: candidates },
+		{ key: "rejected", title: t("import.rejectedSection"), data: rejectedRecords },
+	];
+	if (candidates.length > MAX_CARDS_BEFORE_PROBLEMS) sections.reverse();
 
-	function getImportLabel(): string {
-		if (encodedCount !== null)
-			return t("backup.progress", { done: encodedCount, total: selectedCards.length });
-		return selectedCards.length > 0
-			? t("backup.addCards", { count: selectedCards.length })
-			: t("backup.noneSelected");
+	function renderRow(row: Row) {
+		if ("reason" in row) return <RejectedRecordRow record={row} />;
+		const remark = row.hasNoBarcode && t("import.noBarcode");
+		if (remainingCount === 0) return <CardRow card={row} remark={remark} />;
+		return (
+			<SelectableCardRow
+				card={row}
+				remark={remark}
+				role="checkbox"
+				isSelected={selectedIds.has(row.id)}
+				onPress={() =>
+					encodedCount !== null || toggleCard(row) || showToast(t("import.selectionFull"))
+				}
+			/>
+		);
+	}
+
+	function renderActions() {
+		const total = selectedCards.length;
+		if (candidates.length === 0) return <Button label={t("common.done")} onPress={onClose} />;
+		if (remainingCount === 0)
+			return <Button label={t("common.upgrade")} icon="pro" onPress={onUpgrade} />;
+		if (encodedCount === null) {
+			const label = total > 0 ? t("import.addCards", { count: total }) : t("import.noneSelected");
+			return (
+				<Button label={label} isDisabled={total === 0} onPress={() => addCards(selectedCards)} />
+			);
+		}
+		return (
+			<>
+				<Button
+					label={t("import.progress", { done: encodedCount, total })}
+					isBusy
+					onPress={cancelAddition}
+				/>
+				<Button label={t("common.cancel")} variant="plain" onPress={cancelAddition} />
+			</>
+		);
 	}
 
 	return (
 		<>
 			<SectionList
-				sections={sections}
-				keyExtractor={(item) => ("reason" in item ? `rejected:${item.index}` : `card:${item.id}`)}
+				sections={sections.filter(({ data }) => data.length > 0)}
+				keyExtractor={(row, index) => ("reason" in row ? String(index) : row.id)}
 				renderItem={({ item, index, section }) => (
 					<PanelItem index={index} itemCount={section.data.length}>
 						{renderRow(item)}
@@ -134,30 +137,24 @@ export function ImportReview({
 						<SectionLabel>{section.title}</SectionLabel>
 					</View>
 				)}
-				ListHeaderComponent={header}
+				ListHeaderComponent={
+					<ReviewHeading
+						review={review}
+						newCount={candidates.length}
+						remainingCount={remainingCount}
+						onUpgrade={onUpgrade}
+					/>
+				}
 				tabIndex={0}
 				windowSize={5}
 				contentContainerStyle={[screenStyles.column, styles.content]}
 			/>
-			<ScreenFooter>
-				{candidates.length === 0 ? (
-					<Button label={t("common.done")} onPress={onClose} />
-				) : (
-					<Button
-						label={getImportLabel()}
-						isBusy={encodedCount !== null}
-						isDisabled={selectedCards.length === 0}
-						onPress={() => onImport(selectedCards)}
-					/>
-				)}
-			</ScreenFooter>
+			<ScreenFooter>{renderActions()}</ScreenFooter>
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: SIZES.gap },
-	header: { gap: 8, paddingTop: 4 },
-	text: { paddingHorizontal: 4 },
 	sectionHeader: { paddingVertical: 10 },
 });

@@ -3,12 +3,8 @@ import { Button } from "@/components/ui/Button";
 import { IconBox } from "@/components/ui/Icon";
 import { Sheet } from "@/components/ui/Sheet";
 import { useToast } from "@/components/ui/Toast";
-import {
-	createBackupFileName,
-	MAX_BACKUP_CARD_COUNT,
-	MAX_BACKUP_MEGABYTES,
-	serializeBackup,
-} from "@/domain/backup/backupFile";
+import { createBackupFileName, serializeBackup } from "@/domain/backup/backupFile";
+import { MAX_BACKUP_MEGABYTES, MAX_CARD_COUNT } from "@/domain/importing/limits";
 import { useCards, useServices } from "@/stores/AppContext";
 
 export function BackupSheet({ onClose }: { onClose(): void }) {
@@ -24,16 +20,16 @@ export function BackupSheet({ onClose }: { onClose(): void }) {
 			showToast(
 				t("backup.overLimit", {
 					megabytes: MAX_BACKUP_MEGABYTES,
-					cardLimit: MAX_BACKUP_CARD_COUNT,
+					cardLimit: MAX_CARD_COUNT,
 				}),
 			);
 			return;
 		}
 		try {
-			if (await files.saveJson(createBackupFileName(new Date()), text))
+			if (await files.saveText(createBackupFileName(new Date()), "application/json", text))
 				showToast(t("backup.saved"));
 		} catch {
-			showToast(t("backup.saveFailed"));
+			showToast(t("failures.fileNotSaved"));
 		}
 	}
 

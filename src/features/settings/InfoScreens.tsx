@@ -5,7 +5,6 @@ import { Screen, ScreenBody } from "@/components/ui/Screen";
 import { ScreenHeader, ScreenTitle } from "@/components/ui/ScreenHeader";
 import { SectionLabel } from "@/components/ui/Text";
 import { ManualWidgetSteps } from "@/components/widgets/ManualWidgetSteps";
-import { CREDITS } from "./credits";
 
 const PRIVACY_TOPICS = [
 	["offline", "offline"],
@@ -18,6 +17,7 @@ const PRIVACY_TOPICS = [
 const WIDGET_TIPS = [
 	["scan", "expand"],
 	["change", "edit"],
+	["shortcuts", "cards"],
 	["lost", "reset"],
 ] as const;
 
@@ -61,6 +61,14 @@ export function WidgetHelpScreen({ onClose }: InfoScreenProps) {
 	const { t } = useTranslation();
 	return (
 		<InfoScreen title={t("widgetHelp.title")} onClose={onClose}>
+			<SectionLabel>{t("widgetHelp.fromAppSection")}</SectionLabel>
+			<Panel>
+				<RowContent
+					icon="pin"
+					title={t("widget.addToHomeScreen")}
+					subtitle={t("widgetHelp.fromApp")}
+				/>
+			</Panel>
 			<SectionLabel>{t("widgetHelp.addSection")}</SectionLabel>
 			<ManualWidgetSteps />
 			<SectionLabel>{t("widgetHelp.tipsSection")}</SectionLabel>
@@ -72,19 +80,6 @@ export function WidgetHelpScreen({ onClose }: InfoScreenProps) {
 						title={t(`widgetHelp.${key}.title`)}
 						subtitle={t(`widgetHelp.${key}.detail`)}
 					/>
-				))}
-			</Panel>
-		</InfoScreen>
-	);
-}
-
-export function CreditsScreen({ onClose }: InfoScreenProps) {
-	const { t } = useTranslation();
-	return (
-		<InfoScreen title={t("credits.title")} onClose={onClose}>
-			<Panel>
-				{CREDITS.map(({ name, license }) => (
-					<RowContent key={name} title={name} subtitle={license} />
 				))}
 			</Panel>
 		</InfoScreen>

@@ -4,8 +4,12 @@ import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ActionRow, Panel, RowContent } from "@/components/ui/Panel";
 import { useToast } from "@/components/ui/Toast";
-import { useIsLargeText } from "@/components/ui/windowClasses";
-import { FREE_CARD_LIMIT, FREE_WIDGET_LIMIT } from "@/domain/entitlement/limits";
+import { useIsLargeText } from "@/components/ui/windowArea";
+import {
+	FREE_CARD_LIMIT,
+	FREE_WIDGET_LIMIT,
+	getExcessCardCount,
+} from "@/domain/entitlement/limits";
 import { useBindings, useCards, useIsPro, useStores } from "@/stores/AppContext";
 import { useColors } from "@/theme/ThemeContext";
 
@@ -17,17 +21,23 @@ export function PlanPanel({ onUpgrade }: { onUpgrade(): void }) {
 	const isLargeText = useIsLargeText();
 	const isPro = useIsPro();
 	const [isRestoring, setIsRestoring] = useState(false);
-	const usage = {
-		cardCount: useCards().length,
-		widgetCount: useBindings().length,
-		cardLimit: FREE_CARD_LIMIT,
-		widgetLimit: FREE_WIDGET_LIMIT,
-	};
+	const cardCount = useCards().length;
+	const widgetCount = useBindings().length;
+	const freeUsage = [
+		cardCount > FREE_CARD_LIMIT
+			? t("lapse.deleteToAdd", { count: getExcessCardCount(cardCount) })
+			: t("settings.cardUsage", { used: cardCount, limit: FREE_CARD_LIMIT }),
+		widgetCount > FREE_WIDGET_LIMIT
+			? t("lapse.widgetsLocked", { count: widgetCount - FREE_WIDGET_LIMIT })
+			: t("settings.widgetUsage", { used: widgetCount, limit: FREE_WIDGET_LIMIT }),
+	];
+	const isOverLimit = cardCount > FREE_CARD_LIMIT || widgetCount > FREE_WIDGET_LIMIT;
 
 	async function restorePurchases() {
 		if (isRestoring) return;
 		setIsRestoring(true);
-		showToast(t(`billing.${await entitlement.getState().restorePurchases()}`));
+		const result = await entitlement.getState().restorePurchases();
+		showToast(t(`billing.${entitlement.getState().hasUnsavedPro ? "notSaved" : result}`));
 		setIsRestoring(false);
 	}
 
@@ -39,14 +49,14 @@ export function PlanPanel({ onUpgrade }: { onUpgrade(): void }) {
 				<ActionRow
 					icon="pro"
 					title={t("upgrade.title")}
-					subtitle={t("settings.proUsage", usage)}
+					subtitle={t("settings.proUsage", { cardCount, widgetCount })}
 					onPress={onUpgrade}
 				/>
 			) : (
 				<RowContent
 					icon="pro"
 					title={t("settings.freePlan")}
-					subtitle={t("settings.freeUsage", usage)}
+					subtitle={freeUsage.join(isOverLimit ? "\n" : " · ")}
 					trailing={!isLargeText && upgradeButton}
 				/>
 			)}

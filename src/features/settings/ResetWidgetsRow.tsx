@@ -9,13 +9,14 @@ import { useStores } from "@/stores/AppContext";
 /** Android can keep the id of a widget that no launcher shows, which would use up the free widget. */
 export function ResetWidgetsRow() {
 	const { t } = useTranslation();
-	const { bindings } = useStores();
+	const { widgets } = useStores();
 	const showToast = useToast();
 	const [isConfirming, setIsConfirming] = useState(false);
 
-	function resetWidgets() {
+	async function resetWidgets() {
 		setIsConfirming(false);
-		showToast(t(bindings.getState().resetBindings() ? "settings.resetDone" : "common.writeFailed"));
+		const result = await widgets.resetWidgets();
+		showToast(t(result === "saved" ? "settings.resetDone" : `failures.${result}`));
 	}
 
 	return (

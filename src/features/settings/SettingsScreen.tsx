@@ -1,7 +1,8 @@
 import Constants from "expo-constants";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ColorFields, ContrastWarning } from "@/components/cards/ColorFields";
+import { ContrastWarning } from "@/components/cards/ColorFields";
+import { ColorsRow } from "@/components/cards/ColorsRow";
 import { ActionRow, Panel } from "@/components/ui/Panel";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
 import { ScreenHeader, ScreenTitle } from "@/components/ui/ScreenHeader";
@@ -9,14 +10,14 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SectionLabel, Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/Toast";
 import { ToggleRow } from "@/components/ui/ToggleRow";
-import { type CardColors, parseCardColors } from "@/domain/colors";
-import { APPEARANCES, type Settings } from "@/domain/settings";
-import { useCards, useSettings, useStores } from "@/stores/AppContext";
+import { useSettingsUpdate } from "@/components/useWriteFeedback";
+import { APPEARANCES } from "@/domain/settings";
+import { useCards, useSettings } from "@/stores/AppContext";
 import { BackupSheet } from "./BackupSheet";
 import { PlanPanel } from "./PlanPanel";
 import { ResetWidgetsRow } from "./ResetWidgetsRow";
 
-export type SettingsPage = "backupImport" | "widgetHelp" | "privacy" | "credits";
+export type SettingsPage = "defaultColors" | "fileImport" | "widgetHelp" | "privacy" | "credits";
 
 type SettingsScreenProps = {
 	onOpenPage(page: SettingsPage): void;
@@ -26,34 +27,19 @@ type SettingsScreenProps = {
 
 export function SettingsScreen({ onOpenPage, onUpgrade, onClose }: SettingsScreenProps) {
 	const { t } = useTranslation();
-	const stores = useStores();
+	const updateSettings = useSettingsUpdate();
 	const { defaultFg, defaultBg, appearance, hasHaptics } = useSettings();
 	const hasCards = useCards().length > 0;
 	const showToast = useToast();
 	const defaultColors = { fgColor: defaultFg, bgColor: defaultBg };
-	const [typedColors, setTypedColors] = useState(defaultColors);
 	const [isBackupOpen, setIsBackupOpen] = useState(false);
-
-	function updateSettings(changes: Partial<Settings>) {
-		if (!stores.settings.getState().updateSettings(changes)) showToast(t("common.writeFailed"));
-	}
-
-	function updateColors(input: CardColors) {
-		setTypedColors(input);
-		const colors = parseCardColors(input);
-		if (colors) updateSettings({ defaultFg: colors.fgColor, defaultBg: colors.bgColor });
-	}
 
 	return (
 		<Screen>
 			<ScreenHeader onBack={onClose} />
-			<ScreenBody hasTextFields>
+			<ScreenBody>
 				<ScreenTitle>{t("settings.title")}</ScreenTitle>
 				<PlanPanel onUpgrade={onUpgrade} />
-
-				<SectionLabel>{t("settings.defaultColors")}</SectionLabel>
-				<ColorFields value={typedColors} onChange={updateColors} />
-				<ContrastWarning colors={defaultColors} />
 
 				<SectionLabel>{t("settings.appearance")}</SectionLabel>
 				<SegmentedControl
@@ -64,6 +50,11 @@ export function SettingsScreen({ onOpenPage, onUpgrade, onClose }: SettingsScree
 					onChange={(option) => updateSettings({ appearance: option })}
 				/>
 				<Panel>
+					<ColorsRow
+						title={t("settings.defaultColors")}
+						colors={defaultColors}
+						onPress={() => onOpenPage("defaultColors")}
+					/>
 					<ToggleRow
 						icon="haptics"
 						title={t("settings.haptics")}
@@ -71,6 +62,7 @@ export function SettingsScreen({ onOpenPage, onUpgrade, onClose }: SettingsScree
 						onChange={(isOn) => updateSettings({ hasHaptics: isOn })}
 					/>
 				</Panel>
+				<ContrastWarning colors={defaultColors} />
 
 				<SectionLabel>{t("settings.yourData")}</SectionLabel>
 				<Panel>
@@ -81,8 +73,9 @@ export function SettingsScreen({ onOpenPage, onUpgrade, onClose }: SettingsScree
 					/>
 					<ActionRow
 						icon="importFile"
-						title={t("backup.import")}
-						onPress={() => onOpenPage("backupImport")}
+						title={t("settings.import")}
+						subtitle={t("settings.importDetail")}
+						onPress={() => onOpenPage("fileImport")}
 					/>
 					<ActionRow
 						icon="privacy"

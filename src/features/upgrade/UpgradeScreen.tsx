@@ -10,12 +10,19 @@ import { Screen, ScreenBody, ScreenFooter } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
-import { useIsShortWindow } from "@/components/ui/windowClasses";
-import { FREE_CARD_LIMIT, FREE_WIDGET_LIMIT } from "@/domain/entitlement/limits";
-import { useIsPro } from "@/stores/AppContext";
+import { useIsShortWindow } from "@/components/ui/windowArea";
+import {
+	FREE_CARD_LIMIT,
+	FREE_WIDGET_LIMIT,
+	getExcessCardCount,
+} from "@/domain/entitlement/limits";
+import { useCards, useIsPro } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
 import { useCheckout } from "./useCheckout";
+
+/** In dp: the header, the title, the three benefits and the buttons. */
+const CONTENT_HEIGHT = 530;
 
 export type UpgradeReason = "none" | "cardLimit" | "widgetLimit" | "importLimit";
 
@@ -31,7 +38,8 @@ export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProp
 	const { accent } = useColors();
 	const isShortWindow = useIsShortWindow();
 	const isPro = useIsPro();
-	const { price, pendingAction, outcome, buyPro, restorePurchases } = useCheckout();
+	const { price, pendingAction, outcome, hasUnsavedPro, buyPro, restorePurchases } = useCheckout();
+	const count = getExcessCardCount(useCards().length);
 	const [wasPro] = useState(isPro);
 	const proMessage = t(wasPro ? "upgrade.alreadyPro" : "upgrade.purchased");
 	const trailing = isPro && <Icon name="check" color={accent} />;
@@ -48,12 +56,12 @@ export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProp
 			<ScreenHeader backIcon="close" onBack={onClose} />
 			<ScreenBody hasFooter>
 				<View style={styles.introduction}>
-					<CardsIllustration />
+					<CardsIllustration reservedHeight={CONTENT_HEIGHT} />
 					<Text role="heading" variant="title" maxFontSizeMultiplier={1.4} isCentered>
 						{t("upgrade.title")}
 					</Text>
 					<Text tone={isPro ? "accent" : "textSecondary"} isCentered>
-						{isPro ? proMessage : t(`upgrade.reasons.${reason}`, { limit: FREE_CARD_LIMIT })}
+						{isPro ? proMessage : t(`upgrade.reasons.${reason}`, { limit: FREE_CARD_LIMIT, count })}
 					</Text>
 				</View>
 				<Panel>
@@ -66,7 +74,7 @@ export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProp
 					<RowContent
 						icon="widgets"
 						title={t("upgrade.unlimitedWidgets")}
-						subtitle={t("upgrade.freeIncludes", { limit: FREE_WIDGET_LIMIT })}
+						subtitle={t("upgrade.freeIncludes", { limit: FREE_WIDGET_LIMIT, getExcessCardCount })}
 						trailing={trailing}
 					/>
 					<RowContent
@@ -79,11 +87,21 @@ export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProp
 			</ScreenBody>
 			{isPro ? (
 				<ScreenFooter>
+					{hasUnsavedPro && (
+						<Banner title={t("billing.notSaved")} message={t("billing.notSavedAdvice")} />
+					)}
 					<Button label={t("common.continue")} onPress={onContinue} />
 				</ScreenFooter>
 			) : (
 				<ScreenFooter>
 					{outcome === "unavailable" && <Banner icon="offline" title={t("billing.unavailable")} />}
+					{outcome === "pending" && (
+						<Banner
+							icon="pending"
+							title={t("billing.overdue")}
+							message={t("billing.overdueAdvice")}
+						/>
+					)}
 					{outcome === "nothingToRestore" && (
 						<Banner icon="info" title={t("billing.nothingToRestore")} />
 					)}
@@ -91,7 +109,7 @@ export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProp
 						<Button
 							label={getBuyLabel()}
 							isBusy={pendingAction === "loadPrice" || pendingAction === "buy"}
-							isDisabled={pendingAction === "restore"}
+							isDisabled={pendingAction === "restore" || outcome === "pending"}
 							onPress={buyPro}
 							style={styles.buy}
 						/>

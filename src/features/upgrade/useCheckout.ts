@@ -1,33 +1,84 @@
-import { useEffect, useState } from "react";
-import { useStores } from "@/stores/AppContext";
-import type { BuyResult, RestoreResult } from "@/stores/entitlementStore";
+import { useEffect, useRef, useState } from "react";
+import { useStore } from "zustand";
+import { useIsPro, useStores } from "@/stores/AppContext";
+import { PURCHASE_ANNOUNCEMENTS } from "@/stores/announcementStore";
+import type { PurchaseResult, RestoreResult } from "@/stores/entitlementStore";
 
-type StoreAction = "buy" | "restore";
+const PRICE_RETRY_INTERVAL_MS = 5000;
 
-export function useCheckout() {
+/** Undefined while it first loads, and null while the store is unavailable. */
+function usePrice(): string | null | undefined {
 	const { entitlement } = useStores();
-	/** Undefined while it loads, and null if the store is unavailable. */
+	const isPro = useIsPro();
 	const [price, setPrice] = useState<string | null>();
-	const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
-	const [result, setResult] = useState<BuyResult | RestoreResult | null>(null);
 
 	useEffect(() => {
-		const { entitlement: current, fetchPrice } = entitlement.getState();
-		if (!current.isPro) fetchPrice().then(setPrice);
-	}, [entitlement]);
+		if (isPro) return;
+		let isActive = true;
+		let timer: ReturnType<typeof setTimeout> | undefined;
+		async function loadPrice() {
+			const result = await entitlement.getState().fetchPrice();
+			if (!isActive) return;
+			setPrice(result);
+			if (result === null) timer = setTimeout(loadPrice, PRICE_RETRY_INTERVAL_MS);
+		}
+		loadPrice();
+		return () => {
+			isActive = false;
+			clearTimeout(timer);
+		};
+	}, [entitlement, isPro]);
 
-	async function runAction(action: StoreAction, request: () => Promise<BuyResult | RestoreResult>) {
-		setRunningAction(action);
-		setResult(await request());
-		setRunningAction(null);
+	return price;
+}
+
+export function useCheckout() {
+	const { entitlement, announcements } = useStores();
+	const { purchaseStatus, hasUnsavedPro } = useStore(entitlement);
+	const price = usePrice();
+	const [isRestoring, setIsRestoring] = useState(false);
+	const [result, setResult] = useState<PurchaseResult | RestoreResult | null>(null);
+	const isMountedRef = useRef(false);
+
+	useEffect(() => {
+		isMountedRef.current = true;
+		return () => {
+			isMountedRef.current = false;
+		};
+	}, []);
+
+	async function buyPro() {
+		setResult(null);
+		const purchaseResult = await entitlement.getState().buyPro();
+		if (purchaseResult === "pending") return;
+		if (isMountedRef.current) setResult(purchaseResult);
+		else announcements.getState().announce(PURCHASE_ANNOUNCEMENTS[purchaseResult]);
 	}
 
-	const idleOutcome = result ?? (price === null ? "unavailable" : null);
+	async function restorePurchases() {
+		setIsRestoring(true);
+		setResult(await entitlement.getState().restorePurchases());
+		setIsRestoring(false);
+	}
+
+	function getPendingAction() {
+		if (purchaseStatus === "waiting") return "buy";
+		if (isRestoring) return "restore";
+		return price === undefined ? "loadPrice" : null;
+	}
+
+	function getOutcome() {
+		if (purchaseStatus === "overdue") return "pending";
+		if (getPendingAction()) return null;
+		return result ?? (price === null ? "unavailable" : null);
+	}
+
 	return {
 		price,
-		pendingAction: runningAction ?? (price === undefined ? ("loadPrice" as const) : null),
-		outcome: runningAction ? null : idleOutcome,
-		buyPro: () => runAction("buy", entitlement.getState().buyPro),
-		restorePurchases: () => runAction("restore", entitlement.getState().restorePurchases),
+		pendingAction: getPendingAction(),
+		outcome: getOutcome(),
+		hasUnsavedPro,
+		buyPro,
+		restorePurchases,
 	};
 }

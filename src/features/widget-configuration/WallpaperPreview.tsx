@@ -1,58 +1,53 @@
-import { useTranslation } from "react-i18next";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "@/components/ui/Banner";
+import { useWindowArea } from "@/components/ui/windowArea";
 import { Wallpaper } from "@/components/widgets/Wallpaper";
 import { WidgetPreview } from "@/components/widgets/WidgetPreview";
-import type { Card } from "@/domain/cards/card";
-import { createWidgetCode } from "@/domain/widgets/snapshot";
-import { isScannableAt, type WidgetDimensions } from "@/domain/widgets/widgetSize";
+import type { Card } from "@/domain/cards/cardSchema";
+import { createWidgetEntry } from "@/domain/widgets/snapshot";
+import type { WidgetDimensions } from "@/domain/widgets/widgetSize";
 import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
 
-const MAX_PREVIEW_HEIGHT = 260;
+// In dp.
+const MAX_HEIGHT = 252;
+const MIN_HEIGHT = 150;
 
-type WallpaperPreviewProps = {
-	card: Card;
-	dimensions: WidgetDimensions;
-	isTransparent: boolean;
-	width: number;
-};
+/** The preview's share of the window's height. */
+const HEIGHT_RATIO = 0.3;
 
-/** The widget as it will look, with a hint if it will be too small to scan. */
-export function WallpaperPreview({
-	card,
-	dimensions,
-	isTransparent,
-	width: containerWidth,
-}: WallpaperPreviewProps) {
-	const { t } = useTranslation();
-	const width = Math.min(dimensions.width, containerWidth - 2 * SIZES.screenMargin);
-	const height = Math.min(dimensions.height, MAX_PREVIEW_HEIGHT);
-	const entry = {
-		state: "code",
-		text: card.name,
-		isTransparent,
-		code: createWidgetCode(card),
-	} as const;
+type Size = { width: number; height: number };
+
+type WallpaperPreviewProps = { card: Card; dimensions: WidgetDimensions; isTransparent: boolean };
+
+/** The widget as it will look. Its frame has one height, so that the controls under it never move. */
+export function WallpaperPreview({ card, dimensions, isTransparent }: WallpaperPreviewProps) {
+	const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, useWindowArea().height * HEIGHT_RATIO));
+	const [frameWidth, setFrameWidth] = useState(Number.POSITIVE_INFINITY);
+	const [widgetSize, setWidgetSize] = useState<Size>({ width: 1, height: 1 });
+	const margins = 2 * SIZES.gap;
+	const scale = Math.min(
+		1,
+		(frameWidth - margins) / widgetSize.width,
+		(height - margins) / widgetSize.height,
+	);
 	return (
-		<>
-			<View style={styles.container}>
-				<Wallpaper />
-				<WidgetPreview entry={entry} dimensions={{ width, height }} />
+		<View
+			onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
+			style={[styles.frame, { height }]}
+		>
+			<Wallpaper />
+			<View style={[styles.cell, dimensions, { transform: [{ scale }] }]}>
+				<View onLayout={(event) => setWidgetSize(event.nativeEvent.layout)}>
+					<WidgetPreview entry={createWidgetEntry(card, isTransparent)} dimensions={dimensions} />
+				</View>
 			</View>
-			{!isScannableAt(card.symbol, dimensions) && (
-				<Banner icon="info" title={t("widget.tooDense")} message={t("widget.tapEnlarges")} />
-			)}
-		</>
+		</View>
 	);
 }
 
+const centered = { alignItems: "center", justifyContent: "center" } as const;
+
 const styles = StyleSheet.create({
-	container: {
-		minHeight: 200,
-		alignItems: "center",
-		justifyContent: "center",
-		paddingVertical: 20,
-		borderRadius: CORNER_RADIUS.tile,
-		overflow: "hidden",
-	},
+	frame: { ...centered, borderRadius: CORNER_RADIUS.tile, overflow: "hidden" },
+	cell: { ...centered, position: "absolute" },
 });

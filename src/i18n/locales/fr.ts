@@ -138,7 +138,7 @@ export const fr: Translations = {
 		colorInvalid: "Saisissez une couleur comme #1A2B3C",
 		tooManyCharacters: "Utilisez {{maxLength}} caractères au maximum",
 		tooLongToEncode: "Trop long pour être encodé",
-		brokenCharacter: "Un caractère est incomplet. Saisissez ou collez de nouveau le texte",
+		invalidCodePoint: "Un caractère est incomplet. Saisissez ou collez de nouveau le texte",
 		controlCharacter:
 			"Le texte contient un caractère de contrôle invisible. Saisissez-le de nouveau",
 		wrongShape: "Des informations manquent ou sont endommagées",
