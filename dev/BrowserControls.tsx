@@ -7,6 +7,9 @@ import { chooseFile } from "./files.fake";
 
 const SHARED_LINK = "https://example.com/menu";
 
+/** Android's largest setting. */
+const MAX_FONT_SCALE = 2;
+
 const SWITCHES = [
 	["Launcher can pin", "isPinSupported"],
 	["Disk full", "isDiskFull"],
@@ -31,6 +34,11 @@ export function BrowserControls({ phone, closePanel }: { phone: FakePhone; close
 		location.reload();
 	}
 
+	function toggleFontScale() {
+		devStore.setState(({ fontScale }) => ({ fontScale: fontScale === 1 ? MAX_FONT_SCALE : 1 }));
+		location.reload();
+	}
+
 	async function shareChosenFile() {
 		const file = await chooseFile();
 		if (file) phone.shareFile(file);
@@ -41,6 +49,7 @@ export function BrowserControls({ phone, closePanel }: { phone: FakePhone; close
 		"Press Home": () => devStore.setState({ foreground: "launcher" }),
 		"End process": endProcess,
 		Reinstall: reinstallApp,
+		"Font scale 100% / 200%": toggleFontScale,
 		"Share a link": () => phone.shareText(SHARED_LINK),
 		"Share a file": shareChosenFile,
 	};

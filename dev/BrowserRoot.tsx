@@ -41,7 +41,8 @@ export function BrowserRoot({ runtime, phone }: { runtime: AppRuntime; phone: Fa
 	const getLayerStyle = (layer: typeof foreground) =>
 		layer === foreground ? styles.fill : styles.hidden;
 	return (
-		<View style={styles.fill}>
+		// react-native-web resolves start and end by the nearest `dir`, and not by the direction style.
+		<View {...{ dir: runtime.i18n.dir() }} style={styles.fill}>
 			<View style={getLayerStyle("app")}>{isMainStarted && <MainRoot runtime={runtime} />}</View>
 			<View style={getLayerStyle("configuration")}>
 				{configuration && (

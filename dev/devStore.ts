@@ -35,6 +35,7 @@ const DEFAULT_STATE = {
 	ownsPro: false,
 	adMode: "banner" as AdMode,
 	scannerMode: "wifi" as ScannerMode,
+	fontScale: 1,
 	isPinSupported: true,
 	isDiskFull: false,
 	isWidgetHostFailing: false,

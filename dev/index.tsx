@@ -1,10 +1,12 @@
 // The browser's entry. The camera libraries cannot be bundled for it, so Android has its own.
 import { createMMKV } from "react-native-mmkv";
 import { registerRoots } from "@/app/registerRoots";
+import { selectLanguage } from "@/i18n/createI18n";
 import { createDeviceStorages } from "@/services/device/storage";
 import { deviceSystem } from "@/services/device/system";
 import { BrowserRoot } from "./BrowserRoot";
 import { decodeImageInBrowser } from "./browserDecoder";
+import { measureFrameOnResize, simulateTextSettings } from "./browserDisplay";
 import { createBrowserClipboard } from "./clipboard.fake";
 import { createDevStore } from "./devStore";
 import { createFakePhone } from "./fakePhone";
@@ -21,5 +23,9 @@ const phone = createFakePhone(devStore, {
 	getRegionCode: deviceSystem.getRegionCode,
 	createUuid: deviceSystem.createUuid,
 });
+
+const isRightToLeft = selectLanguage(deviceSystem.getLanguageCodes()) === "ar";
+simulateTextSettings(devStore.getState().fontScale, isRightToLeft);
+measureFrameOnResize();
 
 registerRoots(phone.services, ({ runtime }) => <BrowserRoot runtime={runtime} phone={phone} />);
