@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { getInitials } from "@/domain/cards/cardName";
 import { getContrastingColor } from "@/domain/colors";
+import { BOX_SHADOWS } from "@/theme/metrics";
 
 type CardAvatarProps = { name: string; accentColor: string; size?: number };
 
@@ -22,4 +23,6 @@ export function CardAvatar({ name, accentColor, size = 42 }: CardAvatarProps) {
 	);
 }
 
-const styles = StyleSheet.create({ avatar: { alignItems: "center", justifyContent: "center" } });
+const styles = StyleSheet.create({
+	avatar: { alignItems: "center", justifyContent: "center", boxShadow: BOX_SHADOWS.edge },
+});

@@ -27,7 +27,9 @@ export function Banner(props: BannerProps) {
 	return (
 		<View role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Subtle`] }]}>
 			<View style={styles.row}>
-				<Icon name={icon} size={18} color={colors[tone]} />
+				<View style={styles.icon}>
+					<Icon name={icon} size={18} color={colors[tone]} />
+				</View>
 				<View style={[styles.text, actions && styles.aboveActions]}>
 					<Text variant="compactButton" tone={tone}>
 						{title}
@@ -58,7 +60,9 @@ export function Banner(props: BannerProps) {
 
 const styles = StyleSheet.create({
 	banner: { alignSelf: "stretch", paddingStart: 14, borderRadius: CORNER_RADIUS.control },
-	row: { flexDirection: "row", alignItems: "center", gap: 10 },
+	row: { flexDirection: "row", alignItems: "flex-start", gap: 10 },
+	// Level with the first line of the title.
+	icon: { paddingTop: SIZES.gap + 1 },
 	text: { flex: 1, gap: 2, paddingVertical: SIZES.gap, paddingEnd: 10 },
 	aboveActions: { paddingBottom: 0 },
 	actions: {

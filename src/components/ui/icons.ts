@@ -34,7 +34,6 @@ import LockIcon from "lucide-react-native/icons/lock";
 import MailIcon from "lucide-react-native/icons/mail";
 import Maximize2Icon from "lucide-react-native/icons/maximize-2";
 import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
-import PaletteIcon from "lucide-react-native/icons/palette";
 import PencilIcon from "lucide-react-native/icons/pencil";
 import PhoneIcon from "lucide-react-native/icons/phone";
 import PinIcon from "lucide-react-native/icons/pin";
@@ -100,7 +99,6 @@ export const ICONS = {
 	noResults: SearchXIcon,
 	note: NotebookPenIcon,
 	offline: CloudOffIcon,
-	palette: PaletteIcon,
 	paste: ClipboardPasteIcon,
 	payment: WalletIcon,
 	pending: ClockIcon,

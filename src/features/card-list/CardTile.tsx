@@ -9,7 +9,7 @@ import type { Card } from "@/domain/cards/cardSchema";
 import { getCardIcon, summarizeCard } from "@/domain/cards/description";
 import { getContrastingColor } from "@/domain/colors";
 import { useHaptics } from "@/stores/AppContext";
-import { CORNER_RADIUS } from "@/theme/metrics";
+import { BOX_SHADOWS, CORNER_RADIUS } from "@/theme/metrics";
 
 const THUMBNAIL_SIZE = 50;
 
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
 		paddingStart: 14,
 		paddingEnd: 10,
 		borderRadius: CORNER_RADIUS.tile,
+		boxShadow: BOX_SHADOWS.edge,
 	},
 	fill: { flex: 1 },
 	nameRow: { flexDirection: "row", gap: 4 },

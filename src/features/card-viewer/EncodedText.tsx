@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { type LayoutRectangle, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Text } from "@/components/ui/Text";
@@ -16,10 +16,15 @@ import { joinLines } from "@/domain/text";
 import { SIZES } from "@/theme/metrics";
 import { useCopy } from "./useCopy";
 
-type EncodedTextProps = { card: Card; values: CardValue[]; color: string };
+type EncodedTextProps = {
+	card: Card;
+	values: CardValue[];
+	color: string;
+	onExpanded(layout: LayoutRectangle): void;
+};
 
 /** What a scanner reads, on one line until it is tapped. It is omitted where it repeats a value. */
-export function EncodedText({ card, values, color }: EncodedTextProps) {
+export function EncodedText({ card, values, color, onExpanded }: EncodedTextProps) {
 	const { t } = useTranslation();
 	const copyText = useCopy();
 	const [isExpanded, setIsExpanded] = useState(false);
@@ -38,7 +43,7 @@ export function EncodedText({ card, values, color }: EncodedTextProps) {
 	const shownTexts = [getBarcodeNumber(card), ...values.map(({ value }) => value)];
 	if (shownTexts.includes(text) || shownTexts.includes(displayText)) return null;
 	return (
-		<>
+		<View onLayout={({ nativeEvent }) => isExpanded && onExpanded(nativeEvent.layout)}>
 			<ScalePressable
 				aria-label={t("viewer.encodedText")}
 				aria-expanded={isExpanded}
@@ -65,7 +70,7 @@ export function EncodedText({ card, values, color }: EncodedTextProps) {
 					onPress={() => copyText(text)}
 				/>
 			)}
-		</>
+		</View>
 	);
 }
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type LayoutRectangle, StyleSheet, View } from "react-native";
 import { getValueLabel } from "@/components/cards/valueLabels";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -34,8 +34,8 @@ type ValueRowProps = {
 	value: CardValue;
 	colors: ViewerColors;
 	hasSeparator: boolean;
-	/** Called with the row's bottom edge, within its panel, when a revealed value is laid out. */
-	onRevealed(bottom: number): void;
+	/** Called with the row's layout within its panel, because a revealed value can wrap. */
+	onRevealed(layout: LayoutRectangle): void;
 };
 
 /** A tap copies the value, once it is revealed if it is a secret. */
@@ -53,7 +53,7 @@ export function ValueRow({ value, colors, hasSeparator, onRevealed }: ValueRowPr
 	const secretKind = value.label === "pin" ? "Pin" : "Password";
 	return (
 		<View
-			onLayout={({ nativeEvent: { layout } }) => isRevealed && onRevealed(layout.y + layout.height)}
+			onLayout={({ nativeEvent: { layout } }) => isRevealed && onRevealed(layout)}
 			style={styles.row}
 		>
 			{hasSeparator && <View style={[styles.separator, { backgroundColor: colors.separator }]} />}

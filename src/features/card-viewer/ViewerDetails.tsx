@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from "react-native";
 import { screenStyles } from "@/components/ui/Screen";
 import type { Card } from "@/domain/cards/cardSchema";
 import type { CardValue } from "@/domain/cards/description";
@@ -20,10 +20,9 @@ export function ViewerDetails({ card, values, colors, caption }: ViewerDetailsPr
 	const scrollRef = useRef<ScrollView>(null);
 	const measurementsRef = useRef({ viewportHeight: 0, panelTop: 0 });
 
-	/** A revealed password can wrap, and so grow out of view. */
-	function scrollToRow(rowBottom: number) {
-		const { viewportHeight, panelTop } = measurementsRef.current;
-		const y = panelTop + rowBottom - viewportHeight;
+	/** Shows as much as fits of what a tap has revealed, starting from its top. */
+	function scrollIntoView({ y: top, height }: LayoutRectangle, parentTop = 0) {
+		const y = parentTop + top + Math.min(0, height - measurementsRef.current.viewportHeight);
 		if (y > 0) scrollRef.current?.scrollTo({ y, animated: false });
 	}
 
@@ -53,12 +52,17 @@ export function ViewerDetails({ card, values, colors, caption }: ViewerDetailsPr
 							value={value}
 							colors={colors}
 							hasSeparator={index > 0}
-							onRevealed={scrollToRow}
+							onRevealed={(layout) => scrollIntoView(layout, measurementsRef.current.panelTop)}
 						/>
 					))}
 				</View>
 			)}
-			<EncodedText card={card} values={values} color={colors.secondaryText} />
+			<EncodedText
+				card={card}
+				values={values}
+				color={colors.secondaryText}
+				onExpanded={scrollIntoView}
+			/>
 		</ScrollView>
 	);
 }

@@ -379,7 +379,7 @@ export const en = {
 		more: "More",
 		movedToTop: "Moved to the top of your cards",
 		print: "Print",
-		printDetail: "A sign with the code, on paper or as a PDF",
+		printDetail: "A sign, on paper or as a PDF",
 		printTitle: "Print a sign",
 		printWarning: "Anyone who scans the code gets the password, whether or not it’s printed.",
 		printPassword: "Print the password",
@@ -696,7 +696,7 @@ export const en = {
 		haptics: "Haptics",
 		yourData: "Your data",
 		import: "Import from a file",
-		importDetail: "A backup, Catima export, pass, PDF or image",
+		importDetail: "A backup, Catima export, pass or PDF",
 		widgets: "Widgets",
 		about: "About",
 		version: "Version {{version}}",
@@ -721,7 +721,8 @@ export const en = {
 		},
 		camera: {
 			title: "The camera only reads codes",
-			detail: "Scans and photos are read on this phone, and pictures aren’t kept.",
+			detail:
+				"Scans and photos are read on this phone, and pictures aren’t kept. Google’s scanner may report how often it’s used, never what it reads.",
 		},
 		widgets: {
 			title: "Widgets are for anyone to scan",
