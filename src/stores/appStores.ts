@@ -46,28 +46,31 @@ export function createAppStores(
 		viewer.getState().forgetCard(id);
 	}
 
-	/** Returns null for a newer release's data, of which this one may see only a part. */
-	function findCards(cardIds: string[]) {
-		const foundCards = cardIds.flatMap((cardId) => findCard(cardId) ?? []);
-		return persistence.status.getState().isReadOnly ? null : foundCards;
-	}
+	// This release may see only a part of a newer one's data, so it leaves the home screen alone.
+	const isReadOnly = () => persistence.status.getState().isReadOnly;
 
-	const snapshot = createSnapshotStore(widgetHost, () => {
-		const source = { bindings: bindings.getState().bindings, isPro: isPro() };
-		const boundCards = findCards(source.bindings.flatMap(({ cardId }) => cardId ?? []));
-		return boundCards && createWidgetSnapshot({ ...source, cards: boundCards });
+	const snapshot = createSnapshotStore({
+		host: widgetHost,
+		getBindings: () => bindings.getState().bindings,
+		createSnapshot(widgetBindings) {
+			if (isReadOnly()) return null;
+			const boundCards = widgetBindings.flatMap(({ cardId }) => (cardId && findCard(cardId)) || []);
+			return createWidgetSnapshot({ cards: boundCards, bindings: widgetBindings, isPro: isPro() });
+		},
 	});
-	const { syncSnapshot } = snapshot.getState();
+	const { syncSnapshot, drawBindings } = snapshot.getState();
 	const widgets = createWidgetPlacement({
 		host: widgetHost,
 		bindingStore: bindings,
-		syncSnapshot,
+		drawBindings,
 		onPinNotSaved: () => announce("pinNotSaved"),
 	});
 
-	const syncShortcuts = createShortcutSync(widgetHost, {
+	const syncShortcuts = createShortcutSync({
+		host: widgetHost,
 		listRecentCardIds: () => viewer.getState().entries.map(({ cardId }) => cardId),
-		findCards,
+		findCard,
+		isReadOnly,
 	});
 
 	// No screen refreshes the home screen itself.

@@ -4,10 +4,14 @@ import { bindingSchema, type WidgetBinding } from "@/domain/widgets/binding";
 import type { SaveResult } from "./cardStore";
 import type { Persistence, WriteResult } from "./storage/persistence";
 
+type NewBinding = Omit<WidgetBinding, "createdAt">;
+
 export type BindingState = {
 	bindings: WidgetBinding[];
+	/** The bindings as `bindWidget` would leave them, or null if the plan does not allow it. */
+	planBindings(binding: NewBinding): WidgetBinding[] | null;
 	/** Creates or replaces a widget's binding. Every widget is bound here. */
-	bindWidget(binding: Omit<WidgetBinding, "createdAt">): SaveResult;
+	bindWidget(binding: NewBinding): SaveResult;
 	/** Whether the plan allows `widgetId`, or a new widget when it is null. Removed widgets do not count. */
 	canBind(widgetId: number | null): boolean;
 	/** A usable widget that has no card, which a free user can fill in place of a new one. */
@@ -57,16 +61,20 @@ export function createBindingStore({
 
 		return {
 			bindings: stored.getRecords(),
-			bindWidget(binding) {
+			planBindings(binding) {
 				const bindings = getLiveBindings();
-				if (!canBindWidget(isPro(), bindings, binding.widgetId)) return "limitReached";
+				if (!canBindWidget(isPro(), bindings, binding.widgetId)) return null;
 				const existingBinding = bindings.find(({ widgetId }) => widgetId === binding.widgetId);
 				// The oldest binding is the free one, so a clock set back must not make a new one older.
 				const createdAt =
 					existingBinding?.createdAt ??
 					Math.max(Date.now(), ...bindings.map((other) => other.createdAt + 1));
 				const otherBindings = bindings.filter((other) => other !== existingBinding);
-				return commitBindings([...otherBindings, { ...binding, createdAt }]);
+				return [...otherBindings, { ...binding, createdAt }];
+			},
+			bindWidget(binding) {
+				const bindings = get().planBindings(binding);
+				return bindings ? commitBindings(bindings) : "limitReached";
 			},
 			canBind: (widgetId) => canBindWidget(isPro(), getLiveBindings(), widgetId),
 			findEmptyBinding: () =>

@@ -40,10 +40,12 @@ type CardStoreOptions = {
 	onCardDeleted(id: string): void;
 };
 
-/** A migration can have a card encoded again by leaving its symbol out. */
-function parseCard(json: unknown): Card | undefined {
-	const card = cardSchema.safeParse(json).data;
-	if (card) return card;
+/**
+ * A migration can have a card encoded again by leaving its symbol out. An invalid symbol is never
+ * replaced, because a newer release's card may draw what its payload does not say.
+ */
+function parseCard(json: object): Card | undefined {
+	if ("symbol" in json) return cardSchema.safeParse(json).data;
 	const record = cardRecordSchema.safeParse(json).data;
 	try {
 		const result = record && !findCodeProblem(getCode(record)) && createContentSymbol(record);
@@ -58,6 +60,12 @@ function parseCard(json: unknown): Card | undefined {
 function createCard(card: EncodedCard, metadata: CardMetadata): Card {
 	const { id, sortOrder, createdAt, updatedAt } = metadata;
 	return cardSchema.parse({ ...card, id, sortOrder, createdAt, updatedAt });
+}
+
+/** Drafts detect a change by this time, so it differs even if the clock does not. */
+function getNextUpdateTime({ updatedAt }: Card): number {
+	// A backup can hold the largest time that the schema accepts.
+	return Math.max(Date.now(), Number.isSafeInteger(updatedAt + 1) ? updatedAt + 1 : 0);
 }
 
 function renumberCards(cards: Card[]): Card[] {
@@ -84,7 +92,11 @@ function insertCards(cards: Card[], newCards: NewCard[]): Card[] {
 }
 
 export function createCardStore({ persistence, isPro, onCardDeleted }: CardStoreOptions) {
-	const stored = persistence.openList("cards", { migrations: CARD_MIGRATIONS, parse: parseCard });
+	const stored = persistence.openList("cards", {
+		migrations: CARD_MIGRATIONS,
+		parse: parseCard,
+		compare: (first, second) => first.sortOrder - second.sortOrder,
+	});
 
 	return createStore<CardState>((set, get) => {
 		function commitCards(cards: Card[], resolvedIds?: string[]): WriteResult {
@@ -102,8 +114,8 @@ export function createCardStore({ persistence, isPro, onCardDeleted }: CardStore
 			findCard: stored.findRecord,
 			addCards(newCards) {
 				const { cards } = get();
-				const existingIds = new Set(cards.map(({ id }) => id));
-				const additions = newCards.filter(({ id }) => !existingIds.has(id));
+				const usedIds = new Set(cards.map(({ id }) => id));
+				const additions = newCards.filter(({ id }) => !usedIds.has(id) && usedIds.add(id));
 				if (additions.length > getRemainingCardCount(isPro(), cards.length)) return "limitReached";
 				// A card from a backup replaces what was left of it after damage.
 				const addedIds = additions.map(({ id }) => id);
@@ -115,8 +127,7 @@ export function createCardStore({ persistence, isPro, onCardDeleted }: CardStore
 				const { cards, addCards } = get();
 				const existingCard = cards.find((card) => card.id === id);
 				if (!existingCard) return addCards([{ ...encodedCard, id }]);
-				// Drafts detect a change by this time, so it differs even if the clock does not.
-				const updatedAt = Math.max(Date.now(), existingCard.updatedAt + 1);
+				const updatedAt = getNextUpdateTime(existingCard);
 				const updatedCard = createCard(encodedCard, { ...existingCard, updatedAt });
 				return commitCards(cards.map((card) => (card === existingCard ? updatedCard : card)));
 			},

@@ -12,6 +12,7 @@ export type DraftState = {
 	listCurrentDrafts(): Draft[];
 	saveDraft(draft: Draft): void;
 	deleteDraft(cardId: string): void;
+	/** Also removes the drafts that are no longer current from storage. */
 	retryWrite(): void;
 };
 
@@ -37,6 +38,11 @@ export function createDraftStore(
 			set({ drafts, hasWriteFailed: stored.save(drafts) === "writeFailed" });
 		}
 
+		/** Writes nothing if storage already holds exactly `drafts`, a subset of the current ones. */
+		function retainDrafts(drafts: Draft[]): void {
+			if (get().hasWriteFailed || drafts.length < get().drafts.length) commitDrafts(drafts);
+		}
+
 		const listOtherDrafts = (cardId: string) =>
 			get()
 				.listCurrentDrafts()
@@ -48,13 +54,8 @@ export function createDraftStore(
 			listCurrentDrafts: () =>
 				get().drafts.filter(({ cardId, cardUpdatedAt }) => cardUpdatedAt === getUpdateTime(cardId)),
 			saveDraft: (draft) => commitDrafts([...listOtherDrafts(draft.cardId), draft]),
-			deleteDraft(cardId) {
-				const otherDrafts = listOtherDrafts(cardId);
-				if (otherDrafts.length < get().drafts.length) commitDrafts(otherDrafts);
-			},
-			retryWrite() {
-				if (get().hasWriteFailed) commitDrafts(get().drafts);
-			},
+			deleteDraft: (cardId) => retainDrafts(listOtherDrafts(cardId)),
+			retryWrite: () => retainDrafts(get().listCurrentDrafts()),
 		};
 	});
 }

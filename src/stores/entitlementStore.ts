@@ -53,6 +53,8 @@ export function createEntitlementStore({
 
 		function grantPro({ productId, purchaseToken }: Purchase): void {
 			commitEntitlement({ isPro: true, productId, purchaseToken, verifiedAt: Date.now() });
+			// The purchase replaces a damaged record, whose notice asks the user to restore it.
+			if (!get().hasUnsavedPro) stored.discardUnreadable();
 		}
 
 		async function completePurchase(): Promise<PurchaseResult> {
@@ -63,8 +65,6 @@ export function createEntitlementStore({
 				return "purchased";
 			} catch (error) {
 				return error instanceof PurchaseCancelledError ? "cancelled" : "unavailable";
-			} finally {
-				set({ purchaseStatus: "idle" });
 			}
 		}
 
@@ -82,12 +82,18 @@ export function createEntitlementStore({
 			async buyPro() {
 				if (get().purchaseStatus !== "idle") return "pending";
 				set({ purchaseStatus: "waiting" });
-				const result = completePurchase();
+				const purchase = completePurchase();
 				try {
-					return await awaitWithTimeout(result, BILLING_TIMEOUT_MS);
+					const result = await awaitWithTimeout(purchase, BILLING_TIMEOUT_MS);
+					set({ purchaseStatus: "idle" });
+					return result;
 				} catch {
+					// The answer may have arrived together with the timeout, so "idle" is set after this.
 					set({ purchaseStatus: "overdue" });
-					result.then(onLateResult);
+					purchase.then((result) => {
+						set({ purchaseStatus: "idle" });
+						onLateResult(result);
+					});
 					return "pending";
 				}
 			},

@@ -7,11 +7,13 @@ import type { WidgetHost } from "@/services/appServices";
 /** Launchers show four shortcuts, and one is "Scan a code". */
 const CARD_SHORTCUT_COUNT = 3;
 
-type ShortcutSource = {
+type ShortcutSyncOptions = {
+	host: WidgetHost;
 	/** The most recently shown card comes first. */
 	listRecentCardIds(): string[];
-	/** Returns the cards that exist, or null when the host's shortcuts must be left as they are. */
-	findCards(cardIds: string[]): Card[] | null;
+	findCard(id: string): Card | undefined;
+	/** Whether the host's shortcuts must be left as they are. */
+	isReadOnly(): boolean;
 };
 
 function createShortcut({ id, name, accentColor }: Card): Shortcut {
@@ -23,16 +25,28 @@ function createShortcut({ id, name, accentColor }: Card): Shortcut {
  * Returns a function that updates the app's shortcuts, and their copies on the home screen, unless
  * the host already has them.
  */
-export function createShortcutSync(host: WidgetHost, source: ShortcutSource): () => Promise<void> {
-	const createShortcuts = (cardIds: string[]) => source.findCards(cardIds)?.map(createShortcut);
+export function createShortcutSync(options: ShortcutSyncOptions): () => Promise<void> {
+	const { host, listRecentCardIds, findCard, isReadOnly } = options;
 	let publishedJson: string | null = null;
 
+	/** Skips the cards that are missing, and looks up no more cards than it needs. */
+	function createShortcuts(cardIds: string[], maxCount = cardIds.length): Shortcut[] {
+		const shortcuts: Shortcut[] = [];
+		for (const cardId of cardIds) {
+			if (shortcuts.length === maxCount) break;
+			const card = findCard(cardId);
+			if (card) shortcuts.push(createShortcut(card));
+		}
+		return shortcuts;
+	}
+
 	return async () => {
+		if (isReadOnly()) return;
 		try {
 			const pinnedShortcuts = createShortcuts(await host.getPinnedShortcutCardIds());
-			const shortcuts = createShortcuts(source.listRecentCardIds().slice(0, CARD_SHORTCUT_COUNT));
+			const shortcuts = createShortcuts(listRecentCardIds(), CARD_SHORTCUT_COUNT);
 			const json = JSON.stringify({ shortcuts, pinnedShortcuts });
-			if (!shortcuts || !pinnedShortcuts || json === publishedJson) return;
+			if (json === publishedJson) return;
 			publishedJson = json;
 			await Promise.all([
 				host.updatePinnedShortcuts(pinnedShortcuts),

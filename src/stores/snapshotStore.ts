@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import type { WidgetBinding } from "@/domain/widgets/binding";
 import type { WidgetSnapshot } from "@/domain/widgets/snapshot";
 import type { WidgetHost } from "@/services/appServices";
 
@@ -7,10 +8,18 @@ export type SnapshotState = {
 	hasWriteFailed: boolean;
 	/** Writes the snapshot unless the host already has it. Resolves to false if that fails. */
 	syncSnapshot(): Promise<boolean>;
+	/** Like `syncSnapshot`, for `bindings` that need not be the stored ones. */
+	drawBindings(bindings: WidgetBinding[]): Promise<boolean>;
 };
 
-/** `createSnapshot` returns null when the host's snapshot must be left as it is. */
-export function createSnapshotStore(host: WidgetHost, createSnapshot: () => WidgetSnapshot | null) {
+type SnapshotStoreOptions = {
+	host: WidgetHost;
+	getBindings(): WidgetBinding[];
+	/** Returns null when the host's snapshot must be left as it is. */
+	createSnapshot(bindings: WidgetBinding[]): WidgetSnapshot | null;
+};
+
+export function createSnapshotStore({ host, getBindings, createSnapshot }: SnapshotStoreOptions) {
 	let latestWrite: { json: string; result: Promise<boolean> } | null = null;
 
 	async function writeSnapshot(json: string): Promise<boolean> {
@@ -22,11 +31,12 @@ export function createSnapshotStore(host: WidgetHost, createSnapshot: () => Widg
 		}
 	}
 
-	return createStore<SnapshotState>((set) => ({
+	return createStore<SnapshotState>((set, get) => ({
 		hasWriteFailed: false,
 		// Never debounce this: timers stop while the app is in the background.
-		async syncSnapshot() {
-			const snapshot = createSnapshot();
+		syncSnapshot: () => get().drawBindings(getBindings()),
+		async drawBindings(bindings) {
+			const snapshot = createSnapshot(bindings);
 			if (!snapshot) return true;
 			const json = JSON.stringify(snapshot);
 			const write =

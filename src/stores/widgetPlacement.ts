@@ -14,32 +14,41 @@ export type PinResult = Exclude<SaveResult, "saved"> | "requested" | "unsupporte
 type WidgetPlacementOptions = {
 	host: WidgetHost;
 	bindingStore: StoreApi<BindingState>;
-	syncSnapshot(): Promise<boolean>;
+	/** Writes the snapshot of `bindings`. Resolves to false if the host fails. */
+	drawBindings(bindings: WidgetBinding[]): Promise<boolean>;
 	onPinNotSaved(): void;
 };
 
 /** The changes to the home screen that the user asks for, each applied in full or not at all. */
 export function createWidgetPlacement(options: WidgetPlacementOptions) {
-	const { host, bindingStore, syncSnapshot, onPinNotSaved } = options;
-	const { bindWidget, replaceBindings, canBind } = bindingStore.getState();
+	const { host, bindingStore, drawBindings, onPinNotSaved } = options;
+	const { planBindings, bindWidget, replaceBindings, canBind } = bindingStore.getState();
 	const getBindings = () => bindingStore.getState().bindings;
 	let pendingPin: WidgetChoice | null = null;
 
-	/** Undoes a change that cannot be drawn: the user may now cancel, and it must not apply later. */
-	async function changeBindings(applyChange: () => SaveResult): Promise<WidgetResult> {
-		const previousBindings = getBindings();
-		const result = applyChange();
-		if (result !== "saved" || (await syncSnapshot())) return result;
-		replaceBindings(previousBindings);
-		return "hostFailed";
+	/**
+	 * Stores a change only after it has been drawn. After a failure the user may cancel, and the
+	 * change must not apply later, even if the disk is too full to undo a write.
+	 */
+	async function changeBindings(
+		plannedBindings: WidgetBinding[],
+		storeChange: () => SaveResult,
+	): Promise<WidgetResult> {
+		const result = (await drawBindings(plannedBindings)) ? storeChange() : "hostFailed";
+		if (result !== "saved") await drawBindings(getBindings());
+		return result;
 	}
 
 	return {
 		/** Binds a widget and waits until it is drawn. */
-		configureWidget: (widgetId: number, choice: WidgetChoice) =>
-			changeBindings(() => bindWidget({ ...choice, widgetId })),
+		async configureWidget(widgetId: number, choice: WidgetChoice): Promise<WidgetResult> {
+			const binding = { ...choice, widgetId };
+			const plannedBindings = planBindings(binding);
+			if (!plannedBindings) return "limitReached";
+			return changeBindings(plannedBindings, () => bindWidget(binding));
+		},
 
-		resetWidgets: () => changeBindings(() => replaceBindings([])),
+		resetWidgets: () => changeBindings([], () => replaceBindings([])),
 
 		async requestPin(choice: WidgetChoice): Promise<PinResult> {
 			if (!canBind(null)) return "limitReached";

@@ -3,6 +3,7 @@ import { createFallibleStorage } from "../../dev/device.fake";
 import { createDevStore } from "../../dev/devStore";
 import { createFakeLauncher } from "../../dev/launcher.fake";
 import type { WidgetSnapshot } from "../domain/widgets/snapshot";
+import type { KeyValueStorage } from "../services/appServices";
 import type { Billing } from "../services/billing";
 import { createAppStores } from "../stores/appStores";
 import { createDevState, createStorageValues, type InitialData } from "./initialData";
@@ -14,9 +15,30 @@ export function createTestStores(data: InitialData = {}, billing?: Billing) {
 	const devStore = createDevStore(createMemoryStorage());
 	devStore.setState(createDevState(data));
 	const launcher = createFakeLauncher(devStore);
+	let remainingWriteCount = Number.POSITIVE_INFINITY;
+
+	/** Lets `writeCount` more writes succeed in the two files together, and fails the later ones. */
+	function fillDiskAfter(writeCount: number): void {
+		remainingWriteCount = writeCount;
+		if (devStore.getState().isDiskFull !== (writeCount === 0)) {
+			devStore.setState({ isDiskFull: writeCount === 0 });
+		}
+	}
+
+	function createFile(fileValues: Record<string, string>): KeyValueStorage {
+		const file = createFallibleStorage(createMemoryStorage(fileValues), devStore);
+		return {
+			...file,
+			set(key, value) {
+				file.set(key, value);
+				fillDiskAfter(remainingWriteCount - 1);
+			},
+		};
+	}
+
 	const services = {
-		storage: createFallibleStorage(createMemoryStorage(values), devStore),
-		replicaStorage: createFallibleStorage(createMemoryStorage(replicaValues), devStore),
+		storage: createFile(values),
+		replicaStorage: createFile(replicaValues),
 		widgetHost: launcher.host,
 		billing: billing ?? createFakeBilling(devStore),
 	};
@@ -31,5 +53,7 @@ export function createTestStores(data: InitialData = {}, billing?: Billing) {
 		launcher,
 		restartStores,
 		readSnapshot,
+		fillDiskAfter,
+		freeDisk: () => fillDiskAfter(Number.POSITIVE_INFINITY),
 	};
 }

@@ -8,13 +8,20 @@
 import { calculateChecksum } from "@/domain/checksum";
 
 const TERMINATOR = "]}";
-const STRUCTURAL_LINES = ["", "[", "]", TERMINATOR];
+const FORMAT_1_TERMINATOR = "]";
+const STRUCTURAL_LINES = ["", "[", FORMAT_1_TERMINATOR, TERMINATOR];
+
+/** Stands for the records after a cut between two lines, of which nothing is left to preserve. */
+const TRUNCATION_TEXT = "(the end of the stored text is missing)";
 
 export type Entry = {
-	/** Undefined if the entry is not JSON, or was already unreadable when it was stored. */
+	/** Undefined if the entry holds only text. */
 	record: unknown;
-	/** "absent" for storage format 1, which had no checksums. */
-	checksum: "valid" | "invalid" | "absent";
+	/**
+	 * "unverified" is a record of storage format 1, which had no checksums. "preserved" was already
+	 * unreadable when it was stored.
+	 */
+	status: "verified" | "unverified" | "damaged" | "preserved";
 	/** What to preserve if the record cannot be read. */
 	getText(): string;
 };
@@ -22,11 +29,11 @@ export type Entry = {
 type Header = {
 	/** The format of the records. */
 	version: number;
-	/** Counts the writes, so that the newer of two copies can be told. */
+	/** Counts the writes, so that the newer of two copies can be identified. */
 	revision: number;
 };
 
-export type StoredText = Header & { entries: Entry[] };
+type StoredText = Header & { entries: Entry[] };
 
 /** Storage format 1 had no header: a key held a list of records, or one record. */
 const FORMAT_1_HEADER: Header = { version: 1, revision: 0 };
@@ -54,7 +61,7 @@ function serializeRecord(record: object): string {
 }
 
 export function serializeText(
-	header: Header,
+	{ version, revision }: Header,
 	records: object[],
 	unreadableTexts: string[],
 ): string {
@@ -62,66 +69,81 @@ export function serializeText(
 		...records.map(serializeRecord),
 		...unreadableTexts.map((text) => JSON.stringify(text)),
 	];
-	const firstLine = JSON.stringify({ ...header, entries: [] }).slice(0, -TERMINATOR.length);
+	const firstLine = `{"version":${version},"revision":${revision},"entries":[`;
 	return `${firstLine}\n${lines.join(",\n")}\n${TERMINATOR}`;
 }
 
+function createTextEntry(text: string, status: "damaged" | "preserved"): Entry {
+	return { record: undefined, status, getText: () => text };
+}
+
 function createEntry(json: unknown, hasChecksum: boolean): Entry {
-	if (typeof json === "string")
-		return { record: undefined, checksum: "invalid", getText: () => json };
+	if (typeof json === "string") return createTextEntry(json, "preserved");
 	const getText = () => JSON.stringify(json);
-	if (!hasChecksum) return { record: json, checksum: "absent", getText };
+	if (!hasChecksum) return { record: json, status: "unverified", getText };
 	const { record, checksum }: { record?: unknown; checksum?: unknown } = json ?? {};
 	const isValid = checksum === calculateChecksum(JSON.stringify(record) ?? "");
-	return { record, checksum: isValid ? "valid" : "invalid", getText };
+	return { record, status: isValid ? "verified" : "damaged", getText };
 }
 
-/** A line that is not JSON becomes a string, like an entry that was already unreadable. */
-function parseLine(line: string): unknown {
-	return parseJson(line.replace(/,$/, "")) ?? line;
+function parseLine(line: string, hasChecksum: boolean): Entry {
+	const json = parseJson(line.replace(/,$/, ""));
+	return json === undefined ? createTextEntry(line, "damaged") : createEntry(json, hasChecksum);
 }
 
-function readHeader(json: unknown): (Header & { entries: unknown[] }) | undefined {
+function readEnvelope(json: unknown): (Header & { entries: unknown[] }) | undefined {
 	const { version, revision, entries }: Partial<Record<string, unknown>> = json ?? {};
-	const isHeader = typeof version === "number" && typeof revision === "number";
-	return isHeader && Array.isArray(entries) ? { version, revision, entries } : undefined;
+	const hasHeader = typeof version === "number" && typeof revision === "number";
+	return hasHeader && Array.isArray(entries) ? { version, revision, entries } : undefined;
 }
 
-function readFirstLine(text: string): Header | undefined {
-	return readHeader(parseJson(text.slice(0, text.indexOf("\n")) + TERMINATOR));
+/** Reads only the first line. Returns undefined for storage format 1 and for a damaged line. */
+export function readHeader(text: string): Header | undefined {
+	const [firstLine] = text.split("\n", 1);
+	return readEnvelope(parseJson(firstLine + TERMINATOR));
+}
+
+/** For text that is not JSON as a whole. */
+function recoverLines(text: string): StoredText {
+	const header = readHeader(text);
+	const lines = text.split("\n").slice(header ? 1 : 0);
+	const entries = lines
+		.filter((line) => !STRUCTURAL_LINES.includes(line))
+		.map((line) => parseLine(line, header !== undefined));
+	const isTerminated = lines.at(-1)?.startsWith(FORMAT_1_TERMINATOR);
+	if (!isTerminated && entries.at(-1)?.status !== "damaged") {
+		entries.push(createTextEntry(TRUNCATION_TEXT, "damaged"));
+	}
+	return { ...(header ?? FORMAT_1_HEADER), entries };
 }
 
 export function parseText(text: string): StoredText {
 	const json = parseJson(text);
-	const intactText = readHeader(json);
-	if (intactText) {
-		return { ...intactText, entries: intactText.entries.map((entry) => createEntry(entry, true)) };
-	}
-	if (json !== undefined) {
-		return { ...FORMAT_1_HEADER, entries: [json].flat().map((entry) => createEntry(entry, false)) };
-	}
-	const header = readFirstLine(text);
-	const entries = text
-		.split("\n")
-		.slice(header ? 1 : 0)
-		.filter((line) => !STRUCTURAL_LINES.includes(line))
-		.map((line) => createEntry(parseLine(line), header !== undefined));
-	return { ...(header ?? FORMAT_1_HEADER), entries };
+	if (json === undefined) return recoverLines(text);
+	const envelope = readEnvelope(json);
+	return envelope
+		? { ...envelope, entries: envelope.entries.map((entry) => createEntry(entry, true)) }
+		: { ...FORMAT_1_HEADER, entries: [json].flat().map((entry) => createEntry(entry, false)) };
 }
 
-/** Reads only the line of the record with `id`. Returns undefined unless it is intact and of `version`. */
-export function findIntactRecord(text: string, version: number, id: string): unknown {
+/** Parses only the first line that names `id`. Returns undefined if there is none. */
+export function findEntry(text: string, id: string): Entry | undefined {
 	const idIndex = text.indexOf(`"id":${JSON.stringify(id)}`);
-	if (idIndex < 0 || readFirstLine(text)?.version !== version) return undefined;
+	if (idIndex < 0) return undefined;
 	const line = text.slice(text.lastIndexOf("\n", idIndex) + 1, text.indexOf("\n", idIndex));
-	const entry = createEntry(parseLine(line), true);
-	return entry.checksum === "valid" ? entry.record : undefined;
+	return parseLine(line, true);
+}
+
+/** The record ids that can still be recognised in an unreadable text. */
+export function listNamedIds(unreadableText: string): string[] {
+	return [...unreadableText.matchAll(/"id":"([^"]+)"/g)].map(([, id = ""]) => id);
 }
 
 /** Drops the unreadable texts that hold nothing but records with one of `ids`. */
 export function omitTextsOfIds(unreadableTexts: string[], ids: string[]): string[] {
+	const omittedIds = new Set(ids);
 	return unreadableTexts.filter((text) => {
-		const namedIds = [...text.matchAll(/"id":"([^"]+)"/g)].map(([, id = ""]) => id);
-		return namedIds.length === 0 || !namedIds.every((id) => ids.includes(id));
+		const namedIds = listNamedIds(text);
+		return namedIds.length === 0 || !namedIds.every((id) => omittedIds.has(id));
 	});
 }
