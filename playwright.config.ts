@@ -42,7 +42,7 @@ export default defineConfig({
 			name: "screenshots",
 			testDir: "e2e",
 			testMatch: "screenshots.spec.ts",
-			use: { deviceScaleFactor: 3 },
+			use: { deviceScaleFactor: 2.625 },
 		},
 		{ name: "benchmarks", testDir: "benchmarks", timeout: 600_000 },
 	],

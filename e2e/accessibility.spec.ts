@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
-import { openScreenState, PROVOKED_ERROR, SCREEN_STATES } from "./support/screenStates";
+import { SCREEN_STATES } from "./states";
+import { openScreenState, PROVOKED_ERROR } from "./states/screenState";
 import { expect, test } from "./support/test";
 
 const MIN_TARGET_SIZE = 48;

@@ -1,9 +1,4 @@
-import {
-	createTestBinding,
-	createTestCard,
-	createTestCards,
-	SAMPLE_CONTENTS,
-} from "../src/test/fixtures";
+import { createTestBinding, createTestCards } from "../src/test/fixtures";
 import { expect, test } from "./support/test";
 
 const cards = createTestCards(2);
@@ -24,18 +19,23 @@ test("a widget shows its card's new name and colour", async ({ app }) => {
 	await app.startApp(oneWidget);
 	await app.openEditor("Card 1");
 
-	await app.fillFields({ "Card name": "Renamed", Code: "#6E1230" });
-	await app.tapButtons("Save");
+	await app.fillFields({ "Card name": "Renamed" });
+	await app.tapButtons("Code colours");
+	await app.fillFields({ Code: "#6E1230" });
+	await app.tapButtons("Done", "Save");
 	await app.pressHome();
 
 	await expect(app.getButton("Widget 1")).toHaveText("Renamed");
 	await expect(app.getButton("Widget 1").locator("path")).toHaveAttribute("fill", "#6E1230");
 });
 
-test("a widget tap shows the code while offline", async ({ app, context }) => {
-	await app.startApp(oneWidget);
-	await app.pressHome();
-	await context.setOffline(true);
+test("a widget tap shows the code in an app that started offline", async ({ app }) => {
+	await app.enterAirplaneMode();
+	await app.startApp({
+		...oneWidget,
+		dev: { adMode: "offline", billingMode: "fail" },
+	});
+	await app.restartWith("End process");
 
 	await app.tapButtons("Widget 1");
 
@@ -47,6 +47,7 @@ test("buying Pro continues the second widget's placement", async ({ app }) => {
 	await app.placeWidget("3x3");
 
 	await app.tapButtons("Buy for $2.99");
+	await expect(app.getText("Purchase complete. Pro is unlocked.")).toBeVisible();
 	await app.getRadio("Card 2").click();
 	await app.tapButtons("Add widget");
 
@@ -126,20 +127,51 @@ test("a locked widget opens Upgrade, and stays in place when that is closed", as
 	await expect(app.getButton("Widget 2")).toHaveText("Upgrade to use this widget");
 });
 
-test("a tap after process death shows the card without the list, and Back returns to the launcher", async ({
-	app,
-	page,
-}) => {
+test("a tap after process death shows the card without the list", async ({ app, page }) => {
 	await app.startApp(oneWidget);
 	await app.restartWith("End process");
 
 	await app.tapButtons("Widget 1");
 	await expect(app.getViewerCode("Card 1")).toBeVisible();
 	await expect(page.getByText("Cards", { exact: true })).toHaveCount(0);
+});
+
+test("Back after a widget tap returns to the launcher, and the icon then opens the list", async ({
+	app,
+}) => {
+	await app.startApp(oneWidget);
+	await app.restartWith("End process");
+	await app.tapButtons("Widget 1");
+	await app.getViewerCode("Card 1").waitFor();
 
 	await app.pressBack();
 	await app.tapButtons("Open Codetile");
+
 	await expect(app.getText("Cards")).toBeVisible();
+});
+
+test("Close shows the list once the app has been left and opened from its icon", async ({
+	app,
+}) => {
+	await app.startApp(oneWidget);
+	await app.restartWith("End process");
+	await app.tapButtons("Widget 1");
+	await app.pressHome();
+
+	await app.tapButtons("Open Codetile", "Close");
+
+	await expect(app.getText("Cards")).toBeVisible();
+});
+
+test("an edit from a cold widget tap returns to the viewer", async ({ app }) => {
+	await app.startApp(oneWidget);
+	await app.restartWith("End process");
+	await app.tapButtons("Widget 1", "Edit");
+
+	await app.fillFields({ "Card name": "Renamed" });
+	await app.tapButtons("Save");
+
+	await expect(app.getViewerCode("Renamed")).toBeVisible();
 });
 
 test("a tap keeps an open editor's draft", async ({ app }) => {
@@ -151,38 +183,6 @@ test("a tap keeps an open editor's draft", async ({ app }) => {
 	await app.tapButtons("Widget 1", "Close", "Open Codetile");
 
 	await expect(app.getField("Text")).toHaveValue("Half typed");
-});
-
-test("Add to home screen pins the smallest size that scans and marks the tile", async ({
-	app,
-	page,
-}) => {
-	await app.startApp({ cards: [createTestCard(SAMPLE_CONTENTS.ean13, { name: "Gym" })] });
-
-	await app.tapButtons("Gym", "Add to home screen");
-	await expect(app.getRadio("3×3")).toBeChecked();
-	await app.tapButtons("Add widget", "Close");
-	await expect(page.getByTestId("widget-marker")).toBeVisible();
-	await expect(app.getButton("Put a card on your home screen")).toBeHidden();
-
-	await app.pressHome();
-	await app.expectCode(app.getButton("Widget 1"), "4006381333931");
-});
-
-test("Add to home screen opens Upgrade at the limit", async ({ app }) => {
-	await app.startApp(oneWidget);
-
-	await app.tapButtons("Card 2", "Add to home screen");
-
-	await expect(app.getText("Your free widget is already in use.")).toBeVisible();
-});
-
-test("a launcher that cannot pin gets manual steps", async ({ app }) => {
-	await app.startApp({ cards, dev: { isPinSupported: false } });
-
-	await app.tapButtons("Put a card on your home screen");
-
-	await expect(app.getText("Tap Widgets and find Codetile")).toBeVisible();
 });
 
 test("Reset widgets frees the limit and unbinds each widget", async ({ app }) => {

@@ -1,29 +1,33 @@
-import { openScreenState, PROVOKED_ERROR, SCREEN_STATES } from "./support/screenStates";
+import { SCREEN_STATES } from "./states";
+import { openScreenState, PROVOKED_ERROR } from "./states/screenState";
 import { test } from "./support/test";
 
-const VIEWPORTS = [
-	{ width: 390, height: 844, isForEveryState: true },
-	{ width: 320, height: 640, isForEveryState: true },
-	{ width: 844, height: 390, isForEveryState: false },
-	{ width: 820, height: 1180, isForEveryState: false },
+/** Each has a directory under screenshots/. */
+const VARIANTS = [
+	{ name: "phone", width: 390, height: 844, isForEveryState: true },
+	{ name: "small", width: 320, height: 568, isForEveryState: true },
+	{ name: "large-text", width: 390, height: 844, isForEveryState: true, fontScale: 2 },
+	{ name: "landscape", width: 800, height: 312 },
+	{ name: "tablet", width: 820, height: 1180 },
 ];
 
 test.use({ expectedConsoleError: PROVOKED_ERROR });
 
-for (const [name, state] of Object.entries(SCREEN_STATES)) {
-	for (const { width, height, isForEveryState } of VIEWPORTS) {
-		if (!isForEveryState && !state.isMain) continue;
+for (const { name: variantName, width, height, isForEveryState, fontScale } of VARIANTS) {
+	test.describe(variantName, () => {
+		test.use({ viewport: { width, height } });
 
-		test(`${name} at ${width}x${height}`, async ({ app, page }) => {
-			await page.setViewportSize({ width, height });
-			await openScreenState(app, state);
-			for (const colorScheme of ["light", "dark"]) {
-				await page.emulateMedia({ colorScheme });
-				await page.waitForTimeout(150);
-				await page.screenshot({
-					path: `screenshots/${width}x${height}/${colorScheme}/${name}.png`,
-				});
-			}
-		});
-	}
+		for (const [name, state] of Object.entries(SCREEN_STATES)) {
+			if (!isForEveryState && !state.isMain) continue;
+
+			test(name, async ({ app, page }) => {
+				await openScreenState(app, state, fontScale);
+				for (const colorScheme of ["light", "dark"]) {
+					await page.emulateMedia({ colorScheme });
+					await page.waitForTimeout(150);
+					await page.screenshot({ path: `screenshots/${variantName}/${colorScheme}/${name}.png` });
+				}
+			});
+		}
+	});
 }

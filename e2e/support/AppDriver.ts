@@ -1,22 +1,35 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import type { Card } from "../../src/domain/cards/cardSchema";
+import type { Code } from "../../src/domain/symbols/code";
 import type { WidgetSize } from "../../src/domain/widgets/widgetSize";
-import { decodeImage } from "../../src/test/decodeImage";
-import { createDevState, createStorageValues, type InitialData } from "../../src/test/initialData";
+import { decodeCode, decodeImage } from "../../src/test/decodeImage";
+import {
+	createDevState,
+	createStorageValues,
+	type InitialData,
+	readStoredRecords,
+} from "../../src/test/initialData";
 
 /** The key prefixes of react-native-mmkv's browser backend. */
 const APP_PREFIX = "mmkv.default\\";
+const REPLICA_PREFIX = "mmkv.replica\\";
 const DEV_STATE_KEY = "dev\\state";
 
 /** Longer than React Native's 500 ms threshold. */
 const LONG_PRESS_MS = 700;
+
+/** Within Android's 300 ms, and longer than a sheet takes to close. */
+const DOUBLE_TAP_INTERVAL_MS = 230;
 
 /** Operates the development entry as a user does. It only ever finds what is visible. */
 export class AppDriver {
 	constructor(readonly page: Page) {}
 
 	async seedStorage(data: InitialData) {
+		const { values, replicaValues } = createStorageValues(data);
 		const entries = [
-			...Object.entries(createStorageValues(data)).map(([key, text]) => [APP_PREFIX + key, text]),
+			...Object.entries(values).map(([key, text]) => [APP_PREFIX + key, text]),
+			...Object.entries(replicaValues).map(([key, text]) => [REPLICA_PREFIX + key, text]),
 			[DEV_STATE_KEY, JSON.stringify(createDevState(data))],
 		];
 		// Any page of the origin gives access to its storage without starting the app.
@@ -33,9 +46,26 @@ export class AppDriver {
 		await this.getButton("Development panel").waitFor();
 	}
 
-	async readStoredJson(key: string) {
-		const text = await this.page.evaluate((name) => localStorage.getItem(name), APP_PREFIX + key);
-		return JSON.parse(text ?? "null");
+	/** The browser goes offline, and the test hands it the app's own files, as an installed app has them. */
+	async enterAirplaneMode() {
+		await this.page.route("**/*", (route) => {
+			const { pathname } = new URL(route.request().url());
+			return route.fulfill({ path: `dev/dist${pathname === "/" ? "/index.html" : pathname}` });
+		});
+		await this.page.context().setOffline(true);
+	}
+
+	async readStoredCards() {
+		const text = await this.page.evaluate((key) => localStorage.getItem(key), `${APP_PREFIX}cards`);
+		return text === null ? [] : readStoredRecords(text);
+	}
+
+	async readCardNames() {
+		return (await this.readStoredCards()).map(({ name }) => name);
+	}
+
+	readClipboard() {
+		return this.page.evaluate(() => navigator.clipboard.readText());
 	}
 
 	getButton(name: string) {
@@ -78,8 +108,27 @@ export class AppDriver {
 		await this.tapButtons(typeLabel);
 	}
 
+	/** Starts the app with `card` as its only card, and returns its code in the viewer. */
+	async openViewer(card: Card, data: InitialData = {}) {
+		await this.startApp({ cards: [card], ...data });
+		await this.tapButtons(card.name);
+		return this.getViewerCode(card.name);
+	}
+
 	async openEditor(cardName: string) {
 		await this.getButton(cardName).click({ delay: LONG_PRESS_MS });
+	}
+
+	/** Taps the centre of a button twice, whatever is there by the second tap. */
+	async doubleTapButton(name: string) {
+		const button = this.getButton(name);
+		await button.click({ trial: true });
+		const box = await button.boundingBox();
+		if (!box) throw new Error(`button "${name}" is not visible`);
+		const tapCentre = () => this.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+		await tapCentre();
+		await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+		await tapCentre();
 	}
 
 	async pressBack() {
@@ -113,15 +162,22 @@ export class AppDriver {
 		await this.tapButtons("Development panel");
 	}
 
-	/** Opens the import screen from the list and gives the file picker `text`. */
-	async importBackup(text: string | Buffer) {
+	/** Taps buttons that lead to a file dialog, and picks a file with `content` there. */
+	async pickFile(content: string | Uint8Array, ...buttonNames: string[]) {
 		const fileChooser = this.page.waitForEvent("filechooser");
-		await this.tapButtons("Settings", "Import a backup");
-		await (await fileChooser).setFiles({
-			name: "backup.json",
-			mimeType: "application/json",
-			buffer: Buffer.from(text),
-		});
+		await this.tapButtons(...buttonNames);
+		// The app recognises a file by its content alone.
+		const file = { name: "file", mimeType: "application/octet-stream" };
+		await (await fileChooser).setFiles({ ...file, buffer: Buffer.from(content) });
+	}
+
+	importFile(content: string | Uint8Array) {
+		return this.pickFile(content, "Settings", "Import from a file");
+	}
+
+	/** Decodes a screenshot of `locator` with zxing-wasm until it gives exactly `expectedCode`. */
+	async expectExactCode(locator: Locator, expectedCode: Code) {
+		await expect.poll(async () => decodeCode(await locator.screenshot())).toEqual(expectedCode);
 	}
 
 	/** Decodes a screenshot of `locator` with zxing-wasm until it gives `expectedText`. */

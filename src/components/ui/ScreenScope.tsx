@@ -5,6 +5,7 @@ import {
 	useContext,
 	useEffect,
 	useEffectEvent,
+	useLayoutEffect,
 	useMemo,
 	useState,
 } from "react";
@@ -71,7 +72,8 @@ export function useIsScreenVisible(): boolean {
 export function useBackHandler(onBack: () => void, isEnabled = true): void {
 	const { setBackHandlers } = useScreenScope();
 	const handleBack = useEffectEvent(onBack);
-	useEffect(() => {
+	// A layout effect, so that no frame shows the caller while Back would still leave the screen.
+	useLayoutEffect(() => {
 		if (!isEnabled) return;
 		const handler = () => handleBack();
 		setBackHandlers((handlers) => [...handlers, handler]);

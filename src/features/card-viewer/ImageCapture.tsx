@@ -8,12 +8,14 @@ import { layOutSymbol, layOutWholePixels } from "@/domain/symbols/symbolLayout";
 
 // In pixels.
 const MIN_IMAGE_WIDTH = 1024;
+const IMAGE_WIDTH_STEP = 256;
 const BAR_HEIGHT = 384;
 const BARCODE_MARGIN = 64;
 
 /** A barcode uses whole pixels, because the receiver may scale the image again. */
 function layOutImage(symbol: CodeSymbol) {
-	const width = Math.max(MIN_IMAGE_WIDTH, getModuleWidth(symbol));
+	const stepCount = Math.ceil(getModuleWidth(symbol) / IMAGE_WIDTH_STEP);
+	const width = Math.max(MIN_IMAGE_WIDTH, stepCount * IMAGE_WIDTH_STEP);
 	const layOut = symbol.kind === "matrix" ? layOutSymbol : layOutWholePixels;
 	const moduleSize = layOut(symbol, width)?.moduleSize ?? 1;
 	const codeHeight = Math.round(getModuleHeight(symbol) * moduleSize) || BAR_HEIGHT;

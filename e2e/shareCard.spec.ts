@@ -1,0 +1,124 @@
+import { PNG } from "pngjs";
+import { getCode, getEncodedText } from "../src/domain/cards/content";
+import { COLOR_PRESETS } from "../src/domain/colors";
+import { decodeCode, decodeImage } from "../src/test/decodeImage";
+import { createTestCard, SAMPLE_CONTENTS } from "../src/test/fixtures";
+import { readPixel } from "./support/pixels";
+import { expect, test } from "./support/test";
+
+const wifiCard = createTestCard(SAMPLE_CONTENTS.wifi, {
+	name: "Cafe WiFi",
+	...COLOR_PRESETS.green,
+});
+
+async function shareImage(app) {
+	await app.tapButtons("Share");
+	const image = app.page.getByRole("dialog", { name: "Share sheet" }).locator("img");
+	return Buffer.from((await image.getAttribute("src")).split(",")[1], "base64");
+}
+
+const getSign = (app) => app.page.frameLocator("iframe").locator("body");
+
+test("Share offers a 1024 px PNG of the code in the card's colours", async ({ app }) => {
+	await app.openViewer(wifiCard);
+
+	const bytes = await shareImage(app);
+
+	const image = PNG.sync.read(bytes);
+	const moduleSize = 1024 / (wifiCard.symbol.columnCount + 8);
+	const readModule = (index) =>
+		readPixel(image, ...Array(2).fill(Math.round((index + 0.5) * moduleSize)));
+	expect([image.width, image.height]).toEqual([1024, 1024]);
+	expect([0, 3, 4].map(readModule)).toEqual([wifiCard.bgColor, wifiCard.bgColor, wifiCard.fgColor]);
+	expect(await decodeImage(bytes)).toBe(getEncodedText(wifiCard));
+});
+
+test("the shared image is named after the card", async ({ app }) => {
+	await app.openViewer(wifiCard);
+
+	await app.tapButtons("Share");
+
+	await expect(app.getText("Cafe-WiFi.png")).toBeVisible();
+});
+
+for (const payload of [
+	SAMPLE_CONTENTS.ean13.payload,
+	SAMPLE_CONTENTS.aztec.payload,
+	SAMPLE_CONTENTS.dataMatrix.payload,
+	SAMPLE_CONTENTS.pdf417.payload,
+	{ format: "CODE128", value: "MEMBER-ABCDEFGHIJKLMNOPQRSTUVWXYZ-abcdefg" },
+	{ format: "CODE39", value: "GYM-4471".repeat(8).slice(0, 61) },
+]) {
+	test(`a shared ${payload.format} of ${payload.value.length} characters decodes`, async ({
+		app,
+	}) => {
+		const card = createTestCard({ type: "barcode", payload });
+		await app.openViewer(card);
+
+		const bytes = await shareImage(app);
+
+		expect(await decodeCode(bytes)).toEqual(getCode(card));
+	});
+}
+
+test("a cancelled share shows no message", async ({ app, page }) => {
+	await app.openViewer(wifiCard);
+
+	await app.tapButtons("Share", "Close share sheet");
+
+	await expect(page.getByTestId("image-capture")).toHaveCount(0);
+	await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+test("a failed share says so", async ({ app }) => {
+	await app.openViewer(wifiCard, { dev: { isSharingFailing: true } });
+
+	await app.tapButtons("Share");
+
+	await expect(app.getText("Couldn't create image")).toBeVisible();
+});
+
+test.describe("a printed sign", () => {
+	for (const name of ["url", "ean13", "pdf417"]) {
+		test(`of a ${name} card decodes from the rendered page`, async ({ app, page }) => {
+			const card = createTestCard(SAMPLE_CONTENTS[name]);
+			await page.setViewportSize({ width: 820, height: 1180 });
+			await app.openViewer(card);
+
+			await app.tapButtons("More", "Print");
+
+			await app.expectExactCode(page.locator("iframe"), getCode(card));
+		});
+	}
+
+	test("leaves the password out by default", async ({ app }) => {
+		await app.openViewer(wifiCard);
+
+		await app.tapButtons("More", "Print", "Print");
+
+		await expect(getSign(app)).toContainText("Corner Cafe");
+		await expect(getSign(app)).not.toContainText("flat-white-9");
+	});
+
+	test("has the password if the user chooses", async ({ app, page }) => {
+		await app.openViewer(wifiCard);
+		await app.tapButtons("More", "Print");
+
+		await page.getByRole("switch", { name: "Print the password" }).click();
+		await app.tapButtons("Print");
+
+		await expect(getSign(app)).toContainText("flat-white-9");
+	});
+
+	test("shows markup in a card as text", async ({ app }) => {
+		const name = '<img src="//a.example/x"> & <b>';
+		await app.openViewer(
+			createTestCard({ type: "text", payload: { text: "</style><i>" } }, { name }),
+		);
+
+		await app.tapButtons("More", "Print");
+
+		await expect(getSign(app).locator("h1")).toHaveText(name);
+		await expect(getSign(app)).toContainText("</style><i>");
+	});
+});
