@@ -89,7 +89,7 @@ describe("while the host is failing", () => {
 
 it("does not report the late failure of a write that a newer one has replaced", async () => {
 	const stores = createTestStores(data);
-	let rejectFirstWrite;
+	let rejectFirstWrite: (error: Error) => void;
 	jest.spyOn(stores.launcher.host, "writeSnapshot").mockReturnValueOnce(
 		new Promise((_resolve, reject) => {
 			rejectFirstWrite = reject;
