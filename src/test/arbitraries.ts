@@ -18,7 +18,7 @@ const syntaxFragment = fc.constantFrom(
 	"%20",
 );
 
-export const typedText = fc.string({
+const typedText = fc.string({
 	unit: fc.oneof(
 		fc.string({ unit: "grapheme-ascii", maxLength: 3 }),
 		fc.string({ unit: "grapheme", maxLength: 1 }),

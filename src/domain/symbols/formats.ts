@@ -1,7 +1,9 @@
 import { calculateUpcECheckDigit, hasValidCheckDigit } from "./checkDigit";
 import type { Code } from "./code";
+import { encodeAztec } from "./encoders/aztec";
 import { encodeWithBwip } from "./encoders/bwip";
 import { encodeBars, encodeCodabar, encodeCode39, encodeCode128 } from "./encoders/jsBarcode";
+import { encodePdf417 } from "./encoders/pdf417";
 import { encodeQrCode } from "./encoders/qrCode";
 
 /** In the order that the editor lists them. */
@@ -61,12 +63,6 @@ const LINEAR = {
 } as const;
 
 const MATRIX = { kind: "matrix", quietZone: 2, minModuleSize: 1.75, supportsGs1: true } as const;
-
-/**
- * Above this, the grid that bwip-js picks can exceed PDF417's 928 codewords and not decode.
- * Sixteen columns divide that number evenly.
- */
-const LARGE_PDF417_LENGTH = 900;
 
 const isAscii = (text: string) => !/[\x80-\xFF]/.test(text);
 
@@ -144,10 +140,9 @@ export const FORMATS: Record<SymbolFormat, FormatDefinition> = {
 	AZTEC: {
 		...MATRIX,
 		label: "Aztec",
-		// At 5% error correction, which is used only when the default of 23% does not fit.
-		capacity: { digitCount: 4730, textCount: 3785, byteCount: 2365 },
-		encode: (code) =>
-			encodeWithBwip("azteccode", code) ?? encodeWithBwip("azteccode", code, { eclevel: 5 }),
+		// At 5% error correction. The encoder limits the bytes.
+		capacity: { digitCount: 4729, textCount: 3784, byteCount: 2078 },
+		encode: (code) => encodeAztec(code),
 	},
 	DATA_MATRIX: {
 		...MATRIX,
@@ -160,13 +155,8 @@ export const FORMATS: Record<SymbolFormat, FormatDefinition> = {
 		kind: "stacked",
 		quietZone: 2,
 		minModuleSize: 1.3,
-		capacity: { digitCount: 2713, textCount: 1852, byteCount: 1108 },
-		encode: (code) =>
-			encodeWithBwip(
-				"pdf417",
-				code,
-				code.bytes.length > LARGE_PDF417_LENGTH ? { columns: 16 } : {},
-			),
+		capacity: { digitCount: 2710, textCount: 1850, byteCount: 1108 },
+		encode: (code) => encodePdf417(code),
 	},
 };
 

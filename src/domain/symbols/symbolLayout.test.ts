@@ -1,5 +1,5 @@
 import { addGeometry } from "./symbol";
-import { layOutSymbol, layOutWholePixels } from "./symbolLayout";
+import { fitSymbolWidth, getMinScanWidth, layOutSymbol, layOutWholePixels } from "./symbolLayout";
 
 // With their quiet zones, these are 37, 117 and 107 modules wide.
 const SYMBOLS = {
@@ -36,4 +36,20 @@ it.each([36, 0])("draws no QR code in %i px", (width) => {
 
 it("keeps whole pixels at any width when asked to", () => {
 	expect(layOutWholePixels(SYMBOLS.EAN13, 1024)).toEqual({ moduleSize: 8, offset: 132 });
+});
+
+it.each([
+	["QR", 56],
+	["EAN13", 400],
+	["PDF417", 214],
+])("fits %s in a box of 400 by 56 at a width of %i", (format, width) => {
+	expect(fitSymbolWidth(SYMBOLS[format], 400, 56)).toBe(width);
+});
+
+it.each([
+	["QR", 37 * 1.75],
+	["EAN13", 117 * 1.3],
+	["PDF417", 107 * 1.3],
+])("counts the quiet zone in the scannable width of %s", (format, width) => {
+	expect(getMinScanWidth(SYMBOLS[format])).toBeCloseTo(width);
 });
