@@ -18,3 +18,8 @@ export function decodeUtf8(bytes: Uint8Array): string | null {
 export function decodeLatin1(bytes: Uint8Array): string {
 	return latin1toString(bytes);
 }
+
+/** Reads a code's bytes as UTF-8, or else as ISO-8859-1, the default of every format. */
+export function decodeCodeBytes(bytes: Uint8Array): string {
+	return decodeUtf8(bytes) ?? decodeLatin1(bytes);
+}

@@ -3,8 +3,8 @@ const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 /** Zero-width and direction marks, which text copied from other apps often carries. */
 const INVISIBLE_MARKS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 
-/** The subset of those that never has a meaning in a name or a password, as a joiner can. */
-const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+/** These are part of some words and emoji. No other mark has a meaning in a name or a password. */
+const JOINERS = ["\u200C", "\u200D"];
 
 export const LINE_BREAKS = /\r\n|\r|\n/g;
 
@@ -20,8 +20,23 @@ export function removeInvisibleMarks(text: string): string {
 	return text.replace(INVISIBLE_MARKS, "");
 }
 
-export function removeDirectionMarks(text: string): string {
-	return text.replace(DIRECTION_MARKS, "");
+export function removeMarksExceptJoiners(text: string): string {
+	return text.replace(INVISIBLE_MARKS, (mark) => (JOINERS.includes(mark) ? mark : ""));
+}
+
+/** Removes outer whitespace and invisible marks, and leaves the rest verbatim. */
+export function trimInvisibleCharacters(text: string): string {
+	const visibleText = removeInvisibleMarks(text).trim();
+	const startIndex = text.indexOf(visibleText.charAt(0));
+	const endIndex = text.lastIndexOf(visibleText.slice(-1)) + 1;
+	return visibleText === "" ? "" : text.slice(startIndex, endIndex);
+}
+
+/** Removes final control characters. A pattern anchored at the end would take quadratic time. */
+export function trimFinalControlCharacters(text: string): string {
+	let endIndex = text.length;
+	while (/\p{Cc}/u.test(text.charAt(endIndex - 1))) endIndex--;
+	return text.slice(0, endIndex);
 }
 
 export function removeDiacritics(text: string): string {
@@ -38,18 +53,24 @@ export function hasControlCharacter(text: string): boolean {
 	return /\p{Cc}/u.test(text.replace(/[\t\r\n]/g, ""));
 }
 
-/** Maps full-width ASCII variants, and the decimal digits of every script, to ASCII. */
-export function convertDigitsToAscii(text: string): string {
-	const convertedCharacters = new Map<string, string>();
-	return text.replace(/[\uFF01-\uFF5E]|(?![0-9])\p{Nd}/gu, (character) => {
-		const converted = convertedCharacters.get(character) ?? convertCharacter(character);
-		convertedCharacters.set(character, converted);
-		return converted;
-	});
+/** The distance from a full-width form, such as U+FF21, to its ASCII character. */
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+/** Japanese and Chinese keyboards type full-width letters, digits and punctuation. */
+export function convertFullWidthToAscii(text: string): string {
+	return text.replace(/[\uFF01-\uFF5E]/g, (character) =>
+		String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
+	);
 }
 
-function convertCharacter(character: string): string {
-	return /\p{Nd}/u.test(character) ? String(getDigitValue(character)) : character.normalize("NFKC");
+/** Maps full-width ASCII variants, and the decimal digits of every script, to ASCII. */
+export function convertDigitsToAscii(text: string): string {
+	const asciiDigits = new Map<string, string>();
+	return convertFullWidthToAscii(text).replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+		const asciiDigit = asciiDigits.get(digit) ?? String(getDigitValue(digit));
+		asciiDigits.set(digit, asciiDigit);
+		return asciiDigit;
+	});
 }
 
 /** Unicode allocates decimal digits in contiguous ranges that run from 0 to 9. */

@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
-import { decodeLatin1, decodeUtf8, encodeUtf8 } from "../bytes";
+import { decodeCodeBytes, encodeUtf8 } from "../bytes";
 import type { Code } from "../symbols/code";
 import { createSymbol, type SymbolResult } from "../symbols/createSymbol";
 import type { SymbolFormat } from "../symbols/formats";
@@ -31,7 +31,7 @@ export function getCode(content: CardContent): Code {
 	return { format, bytes: encodeUtf8(encodePayload(type, payload)), isGs1 };
 }
 
-/** Equal for two contents exactly when a scanner reads the same from them. */
+/** Equal for two contents exactly when they have the same format, bytes and GS1 flag. */
 export function getCodeKey(content: CardContent): string {
 	const { format, base64, isGs1 } = content.rawCode ?? createRawCode(getCode(content));
 	return `${format} ${isGs1} ${base64}`;
@@ -39,11 +39,6 @@ export function getCodeKey(content: CardContent): string {
 
 export function createContentSymbol(content: CardContent): SymbolResult {
 	return createSymbol(getCode(content));
-}
-
-/** Reads a code's bytes as UTF-8, or else as ISO-8859-1, the default of every format. */
-export function decodeCodeBytes(bytes: Uint8Array): string {
-	return decodeUtf8(bytes) ?? decodeLatin1(bytes);
 }
 
 export function isBinaryText(text: string): boolean {

@@ -1,3 +1,5 @@
+import { trimFinalControlCharacters } from "../text";
+
 /** Splits `text` at each `separator` that no backslash escapes. The parts stay escaped. */
 export function splitAtSeparator(text: string, separator: string): string[] {
 	const parts = [""];
@@ -19,15 +21,20 @@ export function unescapeValue(value: string): string {
  */
 export function parseKeyValueFields(body: string, keyPattern: RegExp): [string, string][] {
 	const fields: [string, string][] = [];
+	let openField: [string, string] | undefined;
 	// Some generators end the text with a line break or a control character.
-	const parts = splitAtSeparator(body.replace(/\p{Cc}+$/u, ""), ";");
-	while (parts.at(-1) === "") parts.pop();
-	for (const part of parts) {
+	for (const part of splitAtSeparator(trimFinalControlCharacters(body), ";")) {
 		const [prefix, key] = keyPattern.exec(part) ?? [];
-		const previousField = fields.at(-1);
-		if (prefix && key) fields.push([key.toUpperCase(), part.slice(prefix.length)]);
-		// The semicolon was part of the previous value, and its generator did not escape it.
-		else if (previousField) previousField[1] += `;${part}`;
+		if (prefix && key) {
+			openField = [key.toUpperCase(), part.slice(prefix.length)];
+			fields.push(openField);
+		} else if (part.trim() === "") {
+			// What follows the terminator belongs to no value.
+			openField = undefined;
+		} else if (openField) {
+			// The semicolon was part of the value, and its generator did not escape it.
+			openField[1] += `;${part}`;
+		}
 	}
 	return fields;
 }

@@ -5,7 +5,7 @@ import { parseMecard, parseVcard } from "./parseContact";
 import { parseMailto } from "./parseMailto";
 import { parseWifi } from "./parseWifi";
 
-const WHOLE_URL = /^(?:[a-z][a-z0-9+.-]*:\/\/|geo:|sms:|smsto:)[^\r\n]+$/i;
+const WHOLE_URL = /^(?:[a-z][a-z0-9+.-]*:\/\/|geo:|sms:|smsto:)\P{Cc}+$/iu;
 
 /** Recognises the structured types in a code's text, leniently. Returns null for any other text. */
 export function parseCodeText(rawText: string): CardContent | null {

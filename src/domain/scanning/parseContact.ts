@@ -1,5 +1,6 @@
+import { decodeCodeBytes } from "../bytes";
 import type { Payload } from "../cards/cardSchema";
-import { decodePercentEncoding, LINE_BREAKS } from "../text";
+import { LINE_BREAKS } from "../text";
 import { listValues, parseKeyValueFields, splitAtSeparator, unescapeValue } from "./keyValueFields";
 
 const MECARD_PREFIX = /^MECARD:/i;
@@ -14,18 +15,30 @@ function unescapeVcardText(value: string): string {
 	);
 }
 
-/** Version 2.1 writes other text than ASCII as "=C3=A9". */
+/** Version 2.1 writes other text than ASCII as "=C3=A9", or in ISO-8859-1 as "=E9". */
 function decodeQuotedPrintable(value: string): string {
-	return decodePercentEncoding(value.replaceAll("%", "%25").replaceAll("=", "%"));
+	return value.replace(/(?:=[\dA-F]{2})+/gi, (escapes) => {
+		const hexBytes = escapes.slice(1).split("=");
+		return decodeCodeBytes(Uint8Array.from(hexBytes, (hex) => Number.parseInt(hex, 16)));
+	});
 }
 
 function parseVcardProperties(text: string): [name: string, value: string][] {
-	const unfoldedText = text.replace(/\r?\n[ \t]/g, "").replace(/=\r?\n(?==)/g, "");
-	return unfoldedText.split(LINE_BREAKS).map((line) => {
-		const [, name = "", parameters = "", value = ""] = VCARD_LINE.exec(line) ?? [];
+	const lines = text.replace(/\r?\n[ \t]/g, "").split(LINE_BREAKS);
+	const properties: [string, string][] = [];
+	for (let index = 0; index < lines.length; index++) {
+		const [, name = "", parameters = "", value = ""] = VCARD_LINE.exec(lines[index] ?? "") ?? [];
 		const isQuotedPrintable = /QUOTED-PRINTABLE/i.test(parameters);
-		return [name.toUpperCase(), isQuotedPrintable ? decodeQuotedPrintable(value) : value];
-	});
+		const valueLines = [value];
+		// A final "=" continues a quoted-printable value on the next line.
+		while (isQuotedPrintable && lines[index]?.endsWith("=")) valueLines.push(lines[++index] ?? "");
+		const joinedValue = valueLines.join("\n").replaceAll("=\n", "");
+		properties.push([
+			name.toUpperCase(),
+			isQuotedPrintable ? decodeQuotedPrintable(joinedValue) : value,
+		]);
+	}
+	return properties;
 }
 
 function joinParts(parts: (string | undefined)[], separator: string): string {

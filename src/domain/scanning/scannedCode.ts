@@ -1,12 +1,7 @@
-import { decodeLatin1 } from "../bytes";
+import { decodeCodeBytes, decodeLatin1 } from "../bytes";
 import { suggestCardName } from "../cards/cardInput";
 import type { CardContent } from "../cards/cardSchema";
-import {
-	createContentSymbol,
-	createRawCode,
-	decodeCodeBytes,
-	isBinaryText,
-} from "../cards/content";
+import { createContentSymbol, createRawCode, isBinaryText } from "../cards/content";
 import { createPayloadInput } from "../cards/payload";
 import { type CodeProblem, findCodeProblem } from "../symbols/capacity";
 import type { Code } from "../symbols/code";

@@ -9,6 +9,10 @@ const VERBATIM_TYPES = ["url", "payment"];
 /** The content that an editor starts with for text from another app. Nothing of the text is lost. */
 export function interpretSharedText(text: string): CardContent {
 	const content = parseCodeText(text);
+	// Many apps share a link with a comment after it, which is not part of the address.
+	if (content?.type === "url" && /^https?:\S*\s/i.test(content.payload.url)) {
+		return { type: "text", payload: { text } };
+	}
 	if (content && VERBATIM_TYPES.includes(content.type)) return content;
 	const outcome = content && interpretCode({ format: "QR", bytes: encodeUtf8(text), isGs1: false });
 	return outcome?.isAccepted ? outcome.content : { type: "text", payload: { text } };
