@@ -52,5 +52,7 @@ export type CardTypeDefinition<Type extends CardType> = {
 	summarize(payload: Payload<Type>): string;
 	/** Absent for free text, which can hold a secret. `input` may be incomplete. */
 	suggestName?(input: Input<Type>): string;
+	/** What search covers besides `listValues`. */
+	listSearchTerms?(payload: Payload<Type>): (string | undefined)[];
 	listValues(payload: Payload<Type>): LabelledValue[];
 };

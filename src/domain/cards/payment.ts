@@ -1,17 +1,12 @@
-import { groupByFour } from "../text";
+import { countCodePoints, groupByFour, trimInvisibleCharacters } from "../text";
 import type { CardTypeDefinition } from "./definition";
-import { bankTransferForm, isIban } from "./payments/bankTransfer";
+import { bankTransferForm, hasIbanShape } from "./payments/bankTransfer";
 import { hasValidCrc, isEmvCode } from "./payments/emv";
 import type { PaymentForm, PaymentInput, PaymentMethod } from "./payments/methods";
 import { pixForm } from "./payments/pix";
 import { findPaymentScheme } from "./payments/schemes";
 import { isUpiId, upiForm } from "./payments/upi";
-import {
-	checkCharacters,
-	checkRequiredText,
-	createReport,
-	type ValidationReport,
-} from "./validation";
+import { checkRequiredText, createReport, type ValidationReport } from "./validation";
 
 export const MAX_PAYMENT_LENGTH = 500;
 
@@ -44,12 +39,12 @@ function parseContent(content: string) {
 
 function normalizeRawContent(input: string, report: ValidationReport): string {
 	const field = "content";
-	const content = input.trim();
+	const content = trimInvisibleCharacters(input);
 	const rule = { field, requiredCode: "paymentRequired", maxLength: MAX_PAYMENT_LENGTH } as const;
 	if (!checkRequiredText(report, content, rule)) return content;
 	if (isEmvCode(content) && !hasValidCrc(content)) {
 		report.errors.push({ field, code: "paymentChecksum" });
-	} else if (isIban(content)) {
+	} else if (hasIbanShape(content)) {
 		const suggestion = { method: "bank", iban: content, content: "" };
 		report.errors.push({ field, code: "paymentBareIban", suggestion });
 	} else if (isUpiId(content)) {
@@ -57,6 +52,17 @@ function normalizeRawContent(input: string, report: ValidationReport): string {
 		report.errors.push({ field, code: "paymentBareUpiId", suggestion });
 	}
 	return content;
+}
+
+/** Returns "" for a form with errors, so that none is repeated for the hidden `content` field. */
+function buildContent(form: PaymentForm, input: PaymentInput, report: ValidationReport): string {
+	const content = form.build(input, report);
+	// Percent-encoding makes nine characters of one Devanagari letter.
+	if (report.errors.length === 0 && countCodePoints(content) > MAX_PAYMENT_LENGTH) {
+		const field = input.reference.length > input.payee.length ? "reference" : "payee";
+		report.errors.push({ field, code: "tooLongToEncode" });
+	}
+	return report.errors.length === 0 ? content : "";
 }
 
 export const paymentDefinition: CardTypeDefinition<"payment"> = {
@@ -74,14 +80,16 @@ export const paymentDefinition: CardTypeDefinition<"payment"> = {
 	affectsOtherFields: () => true,
 	normalize(input, report) {
 		if (input.method === "other") return { content: normalizeRawContent(input.content, report) };
-		checkCharacters(report, "payee", input.payee);
-		checkCharacters(report, "reference", input.reference);
-		return { content: FORMS[input.method].build(input, report) };
+		return { content: buildContent(FORMS[input.method], input, report) };
 	},
 	encode: ({ content }) => content,
 	summarize: ({ content }) => parseContent(content)?.payee || findPaymentScheme(content) || content,
 	suggestName: ({ method, payee, content }) =>
 		method === "other" ? parseContent(content)?.payee || findPaymentScheme(content) || "" : payee,
+	listSearchTerms({ content }) {
+		const values = parseContent(content);
+		return values ? [values.bic, values.city] : [content];
+	},
 	listValues({ content }) {
 		const { payee, iban, upiId, pixKey, amount, currency, reference } = parseContent(content) ?? {};
 		return [

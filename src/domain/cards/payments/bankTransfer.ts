@@ -1,10 +1,12 @@
 // EPC069-12, version 002: one value per line, in a fixed order.
-import { countrySpecs, isSEPACountry, isValidBIC, isValidIBAN } from "ibantools";
+import { countrySpecs, isValidBIC, isValidIBAN } from "ibantools";
 import { encodeUtf8 } from "../../bytes";
 import { removeDigitGrouping } from "../../text";
 import { checkLength, reportIncomplete, type ValidationReport } from "../validation";
-import { checkPayee, cleanText, normalizeAmount } from "./fields";
+import { normalizeAmount } from "./amount";
+import { checkPayee, normalizeFreeText } from "./fields";
 import type { PaymentForm } from "./methods";
+import { isEeaCountry, isSepaCountry } from "./regions";
 
 const MAX_PAYEE_LENGTH = 70;
 const MAX_REFERENCE_LENGTH = 140;
@@ -12,12 +14,6 @@ const MAX_BYTE_COUNT = 331;
 
 /** The identifier, the version, UTF-8 and "SEPA Credit Transfer". */
 const HEADER_LINES = ["BCD", "002", "1", "SCT"];
-
-/** Version 002 may omit the BIC only for an account in the European Economic Area. */
-const EEA_COUNTRIES =
-	"AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK".split(
-		" ",
-	);
 
 /** Removes the grouping of a printed IBAN, BIC or creditor reference. */
 function compactIdentifier(input: string): string {
@@ -28,13 +24,18 @@ function compactIban(input: string): string {
 	return compactIdentifier(input).replace(/^IBAN:?/, "");
 }
 
-export function isIban(input: string): boolean {
-	return isValidIBAN(compactIban(input));
+/** True for the country code and length of an IBAN, even if a digit is mistyped. */
+export function hasIbanShape(input: string): boolean {
+	const iban = compactIban(input);
+	return (
+		/^[A-Z]{2}\d\d[\dA-Z]+$/.test(iban) && iban.length === countrySpecs[iban.slice(0, 2)]?.chars
+	);
 }
 
+/** Version 002 may omit the BIC only for an account in the European Economic Area. */
 export function requiresBic(iban: string): boolean {
 	const country = compactIban(iban).slice(0, 2);
-	return isSEPACountry(country) && !EEA_COUNTRIES.includes(country);
+	return isSepaCountry(country) && !isEeaCountry(country);
 }
 
 function normalizeIban(input: string, report: ValidationReport): string {
@@ -44,7 +45,7 @@ function normalizeIban(input: string, report: ValidationReport): string {
 	if (!isValidIBAN(iban)) {
 		const isIncomplete = iban.length < (countrySpecs[country]?.chars ?? Number.POSITIVE_INFINITY);
 		report.errors.push({ field, code: "ibanInvalid", isIncomplete });
-	} else if (!isSEPACountry(country)) {
+	} else if (!isSepaCountry(country)) {
 		report.errors.push({ field, code: "ibanOutsideSepa" });
 	}
 	return iban;
@@ -60,13 +61,13 @@ function isCreditorReference(text: string): boolean {
 
 export const bankTransferForm: PaymentForm = {
 	build(input, report) {
-		const payee = cleanText(input.payee);
+		const payee = normalizeFreeText(input.payee, "payee", report);
 		checkPayee(payee, MAX_PAYEE_LENGTH, report);
 		const iban = normalizeIban(input.iban, report);
 		const bic = requiresBic(iban) ? compactIdentifier(input.bic) : "";
 		if (requiresBic(iban) && !isValidBIC(bic)) reportIncomplete(report, "bic", "bicInvalid");
-		const amount = normalizeAmount(input.amount, report);
-		const reference = cleanText(input.reference);
+		const amount = normalizeAmount(input.amount, "EUR", report);
+		const reference = normalizeFreeText(input.reference, "reference", report);
 		checkLength(report, "reference", reference, MAX_REFERENCE_LENGTH);
 
 		const purposeCode = "";

@@ -1,6 +1,9 @@
 // EMVCo's merchant-presented QR format: fields of a two-digit id, a two-digit length and a value.
 import { encodeUtf8 } from "../../bytes";
 
+const ID_LENGTH = 2;
+const HEADER_LENGTH = 4;
+
 const CRC_HEADER = "6304";
 const CRC_LENGTH = 4;
 const CRC_POLYNOMIAL = 0x1021;
@@ -39,11 +42,12 @@ export function encodeField(id: string, value: string): string {
 /** The values by id, up to the first malformed field. */
 export function parseFields(text = ""): Map<string, string> {
 	const fields = new Map<string, string>();
-	let rest = text;
-	while (/^\d{4}/.test(rest)) {
-		const endIndex = 4 + Number(rest.slice(2, 4));
-		fields.set(rest.slice(0, 2), rest.slice(4, endIndex));
-		rest = rest.slice(endIndex);
+	let index = 0;
+	while (/^\d{4}$/.test(text.slice(index, index + HEADER_LENGTH))) {
+		const valueIndex = index + HEADER_LENGTH;
+		const endIndex = valueIndex + Number(text.slice(index + ID_LENGTH, valueIndex));
+		fields.set(text.slice(index, index + ID_LENGTH), text.slice(valueIndex, endIndex));
+		index = endIndex;
 	}
 	return fields;
 }

@@ -1,8 +1,9 @@
 // A static BR Code, by Banco Central do Brasil's "Manual de Padrões para Iniciação do Pix".
-import { removeDiacritics } from "../../text";
+import { convertDigitsToAscii, removeDiacritics } from "../../text";
 import { checkLength, checkRequiredText, type ValidationReport } from "../validation";
+import { normalizeAmount } from "./amount";
 import { appendCrc, encodeField, isEmvCode, parseFields } from "./emv";
-import { checkPayee, cleanText, normalizeAmount } from "./fields";
+import { checkPayee, cleanText } from "./fields";
 import type { PaymentForm } from "./methods";
 import { normalizePixKey } from "./pixKey";
 
@@ -39,7 +40,7 @@ function normalizeAscii(input: string, field: string, report: ValidationReport):
 
 function normalizeReference(input: string, report: ValidationReport): string {
 	const field = "reference";
-	const reference = cleanText(input);
+	const reference = convertDigitsToAscii(cleanText(input));
 	if (/[^\da-z]/i.test(reference)) report.errors.push({ field, code: "lettersAndDigitsOnly" });
 	else checkLength(report, field, reference, MAX_REFERENCE_LENGTH);
 	return reference;
@@ -57,7 +58,7 @@ export const pixForm: PaymentForm = {
 			maxLength: MAX_CITY_LENGTH,
 		} as const;
 		checkRequiredText(report, city, cityRule);
-		const amount = normalizeAmount(input.amount, report);
+		const amount = normalizeAmount(input.amount, "BRL", report);
 		const reference = normalizeReference(input.reference, report) || NO_REFERENCE;
 
 		const account = encodeField(NESTED_IDS.domain, PIX_DOMAIN) + encodeField(NESTED_IDS.key, key);
@@ -75,12 +76,17 @@ export const pixForm: PaymentForm = {
 		return appendCrc(fields.join(""));
 	},
 	parse(content) {
-		if (!isEmvCode(content) || !content.toLowerCase().includes(PIX_DOMAIN)) return null;
+		if (!isEmvCode(content)) return null;
 		const fields = parseFields(content);
+		// A code that also takes cards can have its Pix account in any field from 26 to 51.
+		const account = [...fields.values()]
+			.map(parseFields)
+			.find((nestedFields) => nestedFields.get(NESTED_IDS.domain)?.toLowerCase() === PIX_DOMAIN);
+		if (!account) return null;
 		const reference = parseFields(fields.get(IDS.additionalData)).get(NESTED_IDS.reference);
 		return {
 			payee: fields.get(IDS.payee),
-			pixKey: parseFields(fields.get(IDS.account)).get(NESTED_IDS.key),
+			pixKey: account.get(NESTED_IDS.key),
 			city: fields.get(IDS.city),
 			currency: "BRL",
 			amount: fields.get(IDS.amount),

@@ -1,5 +1,5 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js";
-import { removeDigitGrouping } from "../../text";
+import { convertDigitsToAscii, removeDigitGrouping } from "../../text";
 import { isEmailAddress } from "../email";
 import {
 	askQuestion,
@@ -11,7 +11,8 @@ import { cleanText } from "./fields";
 
 const MAX_KEY_LENGTH = 77;
 const RANDOM_KEY = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
-const MOBILE_NUMBER = /^\+55\d\d9\d{8}$/;
+/** No area code has a zero. */
+const MOBILE_NUMBER = /^\+55[1-9]{2}9\d{8}$/;
 const CPF = { shape: /^\d{11}$/, maxWeight: 11 };
 /** The first twelve characters can be letters. */
 const CNPJ = { shape: /^[\dA-Z]{12}\d\d$/, maxWeight: 9 };
@@ -34,7 +35,7 @@ function isTaxId(text: string, { shape, maxWeight }: typeof CPF): boolean {
 /** Returns the key as the Pix directory stores it: a tax id, a phone, an email or a random key. */
 export function normalizePixKey(input: string, report: ValidationReport): string {
 	const field = "pixKey";
-	const text = cleanText(input);
+	const text = convertDigitsToAscii(cleanText(input));
 	const isEmail = isEmailAddress(text) && /^[!-~]+$/.test(text) && text.length <= MAX_KEY_LENGTH;
 	if (isEmail || RANDOM_KEY.test(text)) return text.toLowerCase();
 

@@ -1,7 +1,8 @@
 /** Names are trademarks or standards, so they are the same in every language. */
 const PAYMENT_SCHEMES: [name: string, pattern: RegExp][] = [
 	["Pix", /^000201.*br\.gov\.bcb\.pix/i],
-	["EMV", /^000201/],
+	// Without its final CRC field, it could be a card number that starts with the same digits.
+	["EMV", /^000201.*6304[\da-f]{4}$/i],
 	["SEPA", /^BCD\r?\n00\d\r?\n/],
 	["Swiss QR", /^SPC\r?\n\d{4}\r?\n/],
 	["QR Platba", /^SPD\*\d/],

@@ -1,14 +1,15 @@
 // NPCI's UPI Linking Specification.
-import { parseQuery } from "../../text";
+import { convertDigitsToAscii, parseQuery } from "../../text";
 import { checkLength, reportIncomplete } from "../validation";
-import { checkPayee, cleanText, normalizeAmount } from "./fields";
+import { normalizeAmount } from "./amount";
+import { checkPayee, cleanText, normalizeFreeText } from "./fields";
 import type { PaymentForm } from "./methods";
 
 const MAX_PAYEE_LENGTH = 99;
 const MAX_NOTE_LENGTH = 50;
 
-/** Unlike the domain of an email address, the handle after the "@" has no dot. */
-const UPI_ID = /^[\w.-]{2,256}@[a-z][a-z\d]{1,63}$/i;
+/** Unlike the domain of an email address, the handle after the "@" has no dot, unless it names a branch. */
+const UPI_ID = /^[\w.-]{2,256}@[a-z][a-z\d]{1,63}(?:\.ifsc\.npci)?$/i;
 
 export function isUpiId(text: string): boolean {
 	return UPI_ID.test(text);
@@ -16,12 +17,12 @@ export function isUpiId(text: string): boolean {
 
 export const upiForm: PaymentForm = {
 	build(input, report) {
-		const payee = cleanText(input.payee);
+		const payee = normalizeFreeText(input.payee, "payee", report);
 		checkPayee(payee, MAX_PAYEE_LENGTH, report);
-		const upiId = cleanText(input.upiId);
+		const upiId = convertDigitsToAscii(cleanText(input.upiId));
 		if (!isUpiId(upiId)) reportIncomplete(report, "upiId", "upiIdInvalid");
-		const amount = normalizeAmount(input.amount, report);
-		const note = cleanText(input.reference);
+		const amount = normalizeAmount(input.amount, "INR", report);
+		const note = normalizeFreeText(input.reference, "reference", report);
 		checkLength(report, "reference", note, MAX_NOTE_LENGTH);
 		if (report.errors.length > 0) return "";
 
@@ -37,7 +38,8 @@ export const upiForm: PaymentForm = {
 	},
 	parse(content) {
 		if (!/^upi:\/\//i.test(content)) return null;
-		const query = parseQuery(content);
+		// Many generators write a space as "+", as HTML forms do.
+		const query = parseQuery(content.replaceAll("+", "%20"));
 		return {
 			payee: query.get("pn"),
 			upiId: query.get("pa"),
