@@ -6,7 +6,7 @@ import type { CardAttributes, CardContent, CardType, Payload } from "./cardSchem
 import { DEFINITIONS } from "./cardTypes";
 import { getContentFormat } from "./content";
 import type { LabelledValue, ValueLabel } from "./definition";
-import { maskWifiPassword, removePasswords } from "./secrets";
+import { isSecretLabel, maskWifiPassword, removePasswords } from "./secrets";
 
 /** A longer value is a ticket's data, which nobody reads out. */
 const MAX_NUMBER_LENGTH = 40;
@@ -58,7 +58,7 @@ export function describeContent(card: DescribedCard): string {
 /** One short line without passwords, for a tile. A number is reduced to its last digits. */
 export function summarizeCard(card: DescribedCard): string {
 	if (getCardIcon(card) === "ticket") {
-		const hint = card.note ?? card.details?.[0]?.value;
+		const hint = card.note ?? card.details?.find(({ label }) => !isSecretLabel(label))?.value;
 		if (hint) return getFirstLine(removePasswords(hint));
 	}
 	const number = card.printedNumber ?? getBarcodeNumber(card);
@@ -81,7 +81,11 @@ export function listCardValues(card: DescribedCard): CardValue[] {
 	const { printedNumber, pin, note, details = [] } = card;
 	const values: (Omit<CardValue, "value"> & Pick<LabelledValue, "value">)[] = [
 		...listPayloadValues(card.type, card.payload),
-		...details.map(({ label, value }) => ({ label: { text: label }, value })),
+		...details.map(({ label, value }) => ({
+			label: { text: label },
+			value,
+			isSecret: isSecretLabel(label),
+		})),
 		{
 			label: "printedNumber",
 			value: printedNumber,

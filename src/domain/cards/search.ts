@@ -1,5 +1,6 @@
-import { removeDiacritics } from "../text";
-import type { Card } from "./cardSchema";
+import { convertDigitsToAscii, removeDiacritics, removeInvisibleMarks } from "../text";
+import type { Card, CardType, Payload } from "./cardSchema";
+import { DEFINITIONS } from "./cardTypes";
 import { listCardValues } from "./description";
 import { removePasswords } from "./secrets";
 
@@ -19,23 +20,32 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
 	"’": "'",
 };
 
-/** A digit and the space or dash that separates it from the next one. */
-const DIGIT_GROUPING = /(\d)[ -](?=\d)/g;
+/** A digit and what separates it from the next one, as in "6340 0103" and "(202) 555-0142". */
+const DIGIT_GROUPING = /(\d)[ ()-]{1,2}(?=\d)/g;
+
+const GROUPED_DIGITS = /^[\d()-]+$/;
 
 function normalizeSearchText(text: string): string {
-	return removeDiacritics(text)
+	return removeDiacritics(removeInvisibleMarks(convertDigitsToAscii(text)))
 		.toLowerCase()
 		.replace(/[ßæœøłđıς’]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter);
+}
+
+function listSearchTerms<Type extends CardType>(type: Type, payload: Payload<Type>): string[] {
+	return DEFINITIONS[type].listSearchTerms?.(payload).flatMap((term) => term ?? []) ?? [];
 }
 
 /** Each value as it is stored, and without the grouping that a typed number may lack. */
 function listSearchableValues(card: Card): string[] {
 	const values = listCardValues(card).flatMap(({ value, isSecret }) => (isSecret ? [] : [value]));
-	if (card.type === "barcode") values.push(card.payload.value);
-	if (card.type === "payment" && values.length === 0) values.push(card.payload.content);
-	return values
-		.map(removePasswords)
+	return [...values, ...listSearchTerms(card.type, card.payload)]
+		.map((value) => normalizeSearchText(removePasswords(value)))
 		.flatMap((value) => [value, value.replace(DIGIT_GROUPING, "$1")]);
+}
+
+/** `word`, and its digits alone if it is part of a grouped number. */
+function listSpellings(word: string): string[] {
+	return GROUPED_DIGITS.test(word) ? [word, word.replace(/\D/g, "") || word] : [word];
 }
 
 type SearchEntry = { name: string; text: string };
@@ -46,7 +56,7 @@ const searchEntryCache = new WeakMap<Card, SearchEntry>();
 function getSearchEntry(card: Card): SearchEntry {
 	const entry = searchEntryCache.get(card) ?? {
 		name: normalizeSearchText(card.name),
-		text: normalizeSearchText([card.name, ...new Set(listSearchableValues(card))].join(" ")),
+		text: [normalizeSearchText(card.name), ...new Set(listSearchableValues(card))].join(" "),
 	};
 	searchEntryCache.set(card, entry);
 	return entry;
@@ -60,8 +70,9 @@ export function searchCards(cards: Card[], query: string): Card[] {
 	const words = [...new Set(normalizeSearchText(query).split(/\s+/))].filter(Boolean);
 	const [firstWord] = words;
 	if (firstWord === undefined) return cards;
+	const wordSpellings = words.map(listSpellings);
 	const containsQuery = (text: string) =>
-		words.every((word) => text.includes(word) || text.includes(word.replace(DIGIT_GROUPING, "$1")));
+		wordSpellings.every((spellings) => spellings.some((spelling) => text.includes(spelling)));
 
 	const prefixMatches: Card[] = [];
 	const nameMatches: Card[] = [];
