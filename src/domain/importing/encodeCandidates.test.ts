@@ -23,10 +23,11 @@ it("gives every type and format its symbol, in order", async () => {
 	});
 });
 
-it("keeps beforeId for the store, and drops the review's marker", async () => {
-	const candidate = { ...candidates[0], beforeId: "next", hasNoBarcode: true };
-
-	const { encodedCards } = await encodeCandidates([candidate], options);
+it("keeps a candidate's other fields", async () => {
+	const { encodedCards } = await encodeCandidates(
+		[{ ...candidates[0], beforeId: "next" }],
+		options,
+	);
 
 	expect(encodedCards).toEqual([{ ...cards[0], beforeId: "next" }]);
 });

@@ -27,6 +27,28 @@ it("keeps the same bytes in another format", () => {
 	expect(planImport([aztecCard], phoneCards).candidates).toEqual([aztecCard]);
 });
 
+describe("a UPC-A and the EAN-13 with the same bars", () => {
+	const upcACard = { ...createScannedContent("UPCA", "412345678903"), name: "" };
+	const ean13Card = {
+		type: "barcode",
+		payload: { format: "EAN13", value: "0412345678903" },
+		name: "",
+	};
+
+	it.each([
+		["UPC-A", upcACard, ean13Card],
+		["EAN-13", ean13Card, upcACard],
+	])("are one code when the file has the %s", (_title, fileCard, phoneCard) => {
+		const plan = planImport([fileCard], [{ ...phoneCard, id: "saved" }]);
+
+		expect(plan).toMatchObject({ candidates: [], existingCount: 1 });
+	});
+
+	it("are one code when the file has both", () => {
+		expect(planImport([upcACard, ean13Card], [])).toMatchObject({ repeatedCount: 1 });
+	});
+});
+
 it("skips a code that the file repeats", () => {
 	expect(planImport([scannedCard, { ...scannedCard, name: "Copy" }], [])).toEqual({
 		candidates: [scannedCard],

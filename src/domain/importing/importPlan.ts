@@ -1,5 +1,6 @@
+import { decodeLatin1 } from "../bytes";
 import type { CardContent } from "../cards/cardSchema";
-import { getCodeKey } from "../cards/content";
+import { getCode, getCodeKey, getContentFormat } from "../cards/content";
 import type { ImportedCard } from "./importResult";
 
 export type ImportCandidate = ImportedCard & {
@@ -16,19 +17,26 @@ export type ImportPlan = {
 	repeatedCount: number;
 };
 
+/** A UPC-A has the bars of the EAN-13 with a leading 0, and apps store such a code as either. */
+function getDuplicateKey(content: CardContent): string {
+	if (getContentFormat(content) !== "UPCA") return getCodeKey(content);
+	const value = `0${decodeLatin1(getCode(content).bytes)}`;
+	return getCodeKey({ type: "barcode", payload: { format: "EAN13", value } });
+}
+
 /** Selects the `cards` to add. It changes nothing and never runs an encoder. */
 export function planImport(
 	cards: ImportedCard[],
 	existingCards: (CardContent & { id: string })[],
 ): ImportPlan {
 	const existingIds = new Set(existingCards.map(({ id }) => id));
-	const existingIdsByCode = new Map(existingCards.map((card) => [getCodeKey(card), card.id]));
+	const existingIdsByCode = new Map(existingCards.map((card) => [getDuplicateKey(card), card.id]));
 	const candidateCodes = new Set<string>();
 	const plan: ImportPlan = { candidates: [], existingCount: 0, repeatedCount: 0 };
 	let candidatesWithoutBeforeId: ImportCandidate[] = [];
 
 	for (const card of cards) {
-		const codeKey = getCodeKey(card);
+		const codeKey = getDuplicateKey(card);
 		const existingId =
 			card.id && existingIds.has(card.id) ? card.id : existingIdsByCode.get(codeKey);
 		if (existingId) {

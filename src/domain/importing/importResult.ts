@@ -46,8 +46,6 @@ export type Rejection =
 	| { reason: "unsupportedFormat" | "invalidContent" | "tooLong"; params: { format: string } }
 	| { reason: "unsupportedCharset" | "charsetMismatch"; params: { charset: string } };
 
-export type RejectionReason = Rejection["reason"];
-
 export type RejectedRecord = Rejection & {
 	/** The record's zero-based index among the file's cards. */
 	index: number;
