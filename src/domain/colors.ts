@@ -19,7 +19,7 @@ export function findPresetName({ fgColor, bgColor }: CardColors): PresetName | u
 	);
 }
 
-/** White text has a contrast of at least 5:1 on each. */
+/** White text has a contrast of at least 4.5:1 on each. */
 export const ACCENT_COLORS = {
 	teal: "#0A6B57",
 	blue: "#1F4FD8",

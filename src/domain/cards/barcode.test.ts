@@ -1,65 +1,87 @@
+import { SAMPLE_CONTENTS } from "@/test/fixtures";
 import { inspectPayload } from "@/test/inspectPayload";
-import { formatBarcodeValue } from "./barcode";
+import { groupDigits } from "./barcode";
+import { createPayloadInput } from "./payload";
 
-const inspectBarcode = (format, value) => inspectPayload("barcode", { format, value });
+describe("without a chosen format", () => {
+	it("saves the detected format", () => {
+		expect(inspectPayload("barcode", { value: "4 006381 333931" }).payload).toEqual({
+			format: "EAN13",
+			value: "4006381333931",
+		});
+	});
 
-it.each([
-	["EAN13", "400638133393", "4006381333931"],
-	["EAN13", "4 006381 333931", "4006381333931"],
-	["EAN13", "0412345678903", "0412345678903"],
-	["EAN13", "978-3-16-148410-0", "9783161484100"],
-	["EAN8", "9638507", "96385074"],
-	["UPCA", "41234567890", "412345678903"],
-	["CODE128", "0004217", "0004217"],
-	["CODE39", "*gym-4471*", "GYM-4471"],
-	["ITF", "00 1234 5678", "0012345678"],
-	["CODABAR", "a2 1234 000123b", "A21234000123B"],
-])("encodes %s input %j as %s without a notice", (format, value, text) => {
-	expect(inspectBarcode(format, value)).toMatchObject({ text, noticeCodes: [] });
+	it("adds no check digit to a shorter number", () => {
+		expect(inspectPayload("barcode", { value: "9638507" }).payload).toEqual({
+			format: "CODE128",
+			value: "9638507",
+		});
+	});
+
+	it("requires a format when the check digit fails", () => {
+		expect(inspectPayload("barcode", { value: "4006381333932" }).errors).toEqual([
+			{ field: "format", code: "formatRequired" },
+		]);
+	});
+});
+
+it("never overrides the chosen format", () => {
+	const input = { format: "CODE128", value: "4006381333931" };
+
+	expect(inspectPayload("barcode", input).payload).toEqual(input);
+});
+
+describe("a saved Codabar", () => {
+	const input = createPayloadInput("barcode", SAMPLE_CONTENTS.codabar.payload);
+
+	it("keeps its start and stop letters when its digits change", () => {
+		expect(inspectPayload("barcode", { ...input, value: "777" }).text).toBe("A777B");
+	});
+
+	it("does not carry its letters into another format", () => {
+		expect(inspectPayload("barcode", { ...input, format: "CODE128" }).payload).toEqual({
+			format: "CODE128",
+			value: "21234000123",
+		});
+	});
+});
+
+it("does not carry a Codabar answer into another format", () => {
+	const [answer] = inspectPayload("barcode", { format: "CODABAR", value: "1234" }).errors[0]
+		.choices;
+
+	expect(inspectPayload("barcode", { format: "CODE39", value: "1234" }, [answer]).text).toBe(
+		"1234",
+	);
+});
+
+it("does not carry the GS1 flag into a format without one", () => {
+	const input = { format: "CODE93", value: "(10)A1", isGs1: true };
+
+	expect(inspectPayload("barcode", input).payload).toEqual({ format: "CODE93", value: "(10)A1" });
 });
 
 it.each([
-	["CODE128", " M 042 17 ", " M 042 17 ", "barcodeOuterSpace"],
-	["CODE128", "(01)04123456789010", "(01)04123456789010", "looksLikeGs1"],
-	["CODE128", "ab".repeat(12), "ab".repeat(12), "tooWideForWidget"],
-	["CODE128", "ab".repeat(40), "ab".repeat(40), "tooWideForScreen"],
-	["CODABAR", "21234000123", "A21234000123A", "codabarGuardsAdded"],
-])("encodes %s input %j as %j with the notice %s", (format, value, text, noticeCode) => {
-	expect(inspectBarcode(format, value)).toMatchObject({ text, noticeCodes: [noticeCode] });
+	["28 digits", { format: "CODE128", value: "1".repeat(28) }, []],
+	["29 digits", { format: "CODE128", value: "1".repeat(29) }, ["tooWideForWidget"]],
+	["a matrix code", { format: "AZTEC", value: "1".repeat(29) }, []],
+	[
+		"GS1 data of 24 digits",
+		{ format: "CODE128", value: "(01) 04123456789018 (17) 270131", isGs1: true },
+		[],
+	],
+])("judges whether %s can fit a widget", (_title, input, noticeCodes) => {
+	expect(inspectPayload("barcode", input).noticeCodes).toEqual(noticeCodes);
 });
 
 it.each([
-	["EAN13", "40063813339", "gtinDigitCount"],
-	["EAN13", "40063813339311", "gtinDigitCount"],
-	["EAN8", "9638507O", "digitsOnly"],
-	["CODE128", "", "barcodeRequired"],
-	["CODE128", "É1", "asciiOnly"],
-	["CODE128", "a".repeat(81), "tooManyCharacters"],
-	["CODE39", "A_1", "code39Characters"],
-	["CODE39", "A+B", "code39ShiftPair"],
-	["ITF", "12345", "itfDigitCount"],
-	["CODABAR", "A12X3B", "codabarCharacters"],
-	["CODABAR", "1", "codabarTooShort"],
-])("rejects %s input %j with %s", (format, value, expectedCode) => {
-	expect(inspectBarcode(format, value).errorCodes).toEqual([expectedCode]);
-});
-
-it.each([
-	["EAN13", "4006381333932", "1"],
-	["EAN8", "96385070", "4"],
-	["UPCA", "412345678900", "3"],
-])("names the check digit that %s input %s should have", (format, value, checkDigit) => {
-	expect(inspectBarcode(format, value).errors).toEqual([
-		{ field: "value", code: "checkDigit", params: { checkDigit } },
-	]);
-});
-
-it("suggests UPC-A for twelve EAN-13 digits that form one", () => {
-	expect(inspectBarcode("EAN13", "412345678903").notices).toEqual([
-		{ field: "value", code: "looksLikeUpcA", suggestion: { format: "UPCA" } },
-	]);
-});
-
-it("groups EAN-13 digits as they are printed", () => {
-	expect(formatBarcodeValue({ format: "EAN13", value: "4006381333931" })).toBe("4 006381 333931");
+	["4006381333931", "EAN13", "4 006381 333931"],
+	["412345678903", "UPCA", "4 12345 67890 3"],
+	["01234565", "UPCE", "0 123456 5"],
+	["96385074", "EAN8", "9638 5074"],
+	["634001036", "CODE128", "6340 0103 6"],
+	["1234567", "CODE128", "1234567"],
+	["LIB-204817", "CODE128", "LIB-204817"],
+])("groups %s in %s as %s", (value, format, expectedText) => {
+	expect(groupDigits(value, format)).toBe(expectedText);
 });

@@ -3,6 +3,7 @@ import { groupByFour } from "../text";
 import { detectFormat } from "./barcodes/formatCandidates";
 import { encodeGs1 } from "./barcodes/gs1";
 import { VALUE_RULES } from "./barcodes/valueRules";
+import type { Payload } from "./cardSchema";
 import type { CardTypeDefinition } from "./definition";
 
 /** No linear format fits a longer value in the widest widget at a size that scans. */
@@ -17,6 +18,10 @@ const PRINTED_GROUPS: Partial<Record<SymbolFormat, RegExp>> = {
 	UPCA: /^(\d)(\d{5})(\d{5})(\d)$/,
 	UPCE: /^(\d)(\d{6})(\d)$/,
 };
+
+function encodeValue({ value, isGs1 }: Payload<"barcode">): string {
+	return isGs1 ? encodeGs1(value) : value;
+}
 
 export const barcodeDefinition: CardTypeDefinition<"barcode"> = {
 	emptyInput: { value: "" },
@@ -34,13 +39,17 @@ export const barcodeDefinition: CardTypeDefinition<"barcode"> = {
 			return { format: "CODE128", value: input.value };
 		}
 		const payload = { format, ...VALUE_RULES[format](input, report) };
-		if (FORMATS[format].kind === "linear" && payload.value.length > MAX_WIDGET_VALUE_LENGTH) {
+		if (
+			FORMATS[format].kind === "linear" &&
+			encodeValue(payload).length > MAX_WIDGET_VALUE_LENGTH
+		) {
 			report.notices.push({ field: "value", code: "tooWideForWidget" });
 		}
 		return payload;
 	},
-	encode: ({ value, isGs1 }) => (isGs1 ? encodeGs1(value) : value),
+	encode: encodeValue,
 	summarize: ({ value }) => value,
+	listSearchTerms: ({ value }) => [value],
 	listValues: () => [],
 };
 

@@ -28,11 +28,15 @@ export type CardValidation = Omit<ValidationReport, "answers"> & {
 };
 
 /** A saved value has already answered its questions, by being what it is. */
-function inferChoices(type: CardType, payloadInput: unknown): Choice[] {
-	const report = createReport();
+function inferChoices(type: CardType, payloadInput: unknown, answers: Choice[] = []): Choice[] {
+	const report = createReport(answers);
 	normalizePayload(type, payloadInput, report);
 	const choices = report.errors.flatMap((error) => error.choices ?? []);
-	return choices.filter(({ id }) => id === KEEP_CHOICE_ID);
+	const newAnswers = choices.filter(({ id }) => id === KEEP_CHOICE_ID);
+	// An answer can lead to a further question.
+	return newAnswers.length === 0
+		? answers
+		: inferChoices(type, payloadInput, [...answers, ...newAnswers]);
 }
 
 /** `isFinal` marks a content that already is a working code, to which no rule applies. */

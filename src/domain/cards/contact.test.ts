@@ -1,4 +1,5 @@
-import { inspectPayload } from "@/test/inspectPayload";
+import ICAL from "ical.js";
+import { inspectChoice, inspectPayload } from "@/test/inspectPayload";
 
 const createVcard = (lines) =>
 	["BEGIN:VCARD", "VERSION:3.0", ...lines, "END:VCARD", ""].join("\r\n");
@@ -19,7 +20,9 @@ it.each([
 			org: "Harbour Tea",
 			title: "Owner",
 			phone: "+12025550142",
+			secondPhone: "+12025550143",
 			email: "ada@example.com",
+			address: "1 Example Street",
 			url: "https://example.com",
 		},
 		[
@@ -28,7 +31,9 @@ it.each([
 			"ORG:Harbour Tea",
 			"TITLE:Owner",
 			"TEL:+12025550142",
+			"TEL:+12025550143",
 			"EMAIL:ada@example.com",
+			"ADR:;;1 Example Street;;;;",
 			"URL:https://example.com",
 		],
 	],
@@ -73,9 +78,49 @@ it("rejects a name of only spaces", () => {
 });
 
 it("reports each invalid optional field", () => {
-	const input = { fullName: "Ada", phone: "12", email: "ada@", url: "a.example\nTEL:1" };
+	const input = {
+		fullName: "Ada",
+		phone: "12",
+		secondPhone: "x",
+		email: "ada@",
+		url: "a.example\nTEL:1",
+	};
 
 	const { errors } = inspectPayload("contact", input);
 
-	expect(errors.map((error) => error.field)).toEqual(["phone", "email", "url"]);
+	expect(errors.map((error) => error.field)).toEqual(["phone", "secondPhone", "email", "url"]);
+});
+
+it("asks about a mistyped URL as a URL card does", () => {
+	const input = { fullName: "Ada", url: "htps://example.com" };
+
+	expect(inspectChoice("contact", input, "correct").payload.url).toBe("https://example.com");
+});
+
+it("attaches a phone notice to its own field", () => {
+	const input = { fullName: "Ada", phone: "+12025550142", secondPhone: "202 555 0143" };
+
+	expect(inspectPayload("contact", input).notices).toEqual([
+		{ field: "secondPhone", code: "phoneWithoutCountryCode" },
+	]);
+});
+
+describe("ical.js", () => {
+	function readValues(input, propertyName) {
+		const { text } = inspectPayload("contact", { fullName: "Sam Example", ...input });
+		const properties = new ICAL.Component(ICAL.parse(text)).getAllProperties(propertyName);
+		return properties.map((property) => property.getFirstValue());
+	}
+
+	it("reads both phone numbers, in order", () => {
+		const input = { phone: "+1 202 555 0142", secondPhone: "+44 (0)20 7946 0958" };
+
+		expect(readValues(input, "tel")).toEqual(["+12025550142", "+442079460958"]);
+	});
+
+	it("reads an address of several lines as the street component", () => {
+		expect(readValues({ address: "Flat 2, 1 Example Street\r\nLondon" }, "adr")).toEqual([
+			["", "", "Flat 2, 1 Example Street\nLondon", "", "", "", ""],
+		]);
+	});
 });

@@ -25,6 +25,18 @@ it.each([
 	],
 	["accepts a pasted display name", { to: `Harbour Tea <${to}>` }, `mailto:${to}`],
 	["accepts a pasted mailto link", { to: `mailto:${to}` }, `mailto:${to}`],
+	[
+		"encodes a pasted link's escapes once",
+		{ to: "mailto:a%2Bb@example.com" },
+		"mailto:a%2Bb@example.com",
+	],
+	["converts full-width characters", { to: "ｈｅｌｌｏ＠example．com" }, `mailto:${to}`],
+	["removes invisible marks", { to: `\u200E${to}\u00A0` }, `mailto:${to}`],
+	[
+		"keeps a subject from adding a header",
+		{ to, subject: "a&cc=b@example.com" },
+		`mailto:${to}?subject=a%26cc%3Db%40example.com`,
+	],
 ])("%s", (_title, input, expectedText) => {
 	expect(inspectPayload("email", input).text).toBe(expectedText);
 });
@@ -40,4 +52,10 @@ it.each([
 	"mailto:a@example.com?subject=Tea",
 ])("rejects the address %j", (address) => {
 	expect(inspectPayload("email", { to: address }).errorCodes).toEqual(["emailInvalid"]);
+});
+
+it("reports a lone surrogate, which cannot be percent-encoded", () => {
+	expect(inspectPayload("email", { to, body: "\ud83c" }).errors).toEqual([
+		{ field: "body", code: "invalidCodePoint" },
+	]);
 });

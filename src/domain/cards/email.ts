@@ -1,4 +1,9 @@
-import { LINE_BREAKS, removeInvisibleMarks } from "../text";
+import {
+	convertFullWidthToAscii,
+	decodePercentEncoding,
+	LINE_BREAKS,
+	removeInvisibleMarks,
+} from "../text";
 import type { CardTypeDefinition } from "./definition";
 import { reportIncomplete, type ValidationReport } from "./validation";
 
@@ -20,8 +25,10 @@ export function normalizeEmailAddress(
 	field: string,
 	report: ValidationReport,
 ): string {
-	const text = removeInvisibleMarks(input).trim();
-	const address = /^[^<>@]*<([^<>]*)>$/.exec(text)?.[1]?.trim() ?? text.replace(/^mailto:/i, "");
+	const text = removeInvisibleMarks(convertFullWidthToAscii(input)).trim();
+	const bareText = /^[^<>@]*<([^<>]*)>$/.exec(text)?.[1]?.trim() ?? text;
+	const linkedAddress = /^mailto:(.*)$/i.exec(bareText)?.[1];
+	const address = linkedAddress ? decodePercentEncoding(linkedAddress) : bareText;
 	if (!isEmailAddress(address)) reportIncomplete(report, field, "emailInvalid");
 	return address;
 }

@@ -30,7 +30,10 @@ export function createPayloadInput<Type extends CardType>(
 	payload?: Payload<Type>,
 ): Input<Type> {
 	const { emptyInput, createInput } = DEFINITIONS[type];
-	return { ...emptyInput, ...(payload && createInput ? createInput(payload) : payload) };
+	const values = payload && createInput ? createInput(payload) : payload;
+	// An absent value must equal an emptied field, or typing and deleting would count as a change.
+	const entries = Object.entries(values ?? {}).filter(([, value]) => value !== undefined);
+	return { ...emptyInput, ...Object.fromEntries(entries) };
 }
 
 /** Returns `input` if it has the shape of the editor's fields for `type`. */

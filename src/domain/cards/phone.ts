@@ -10,7 +10,7 @@ const MAX_DIGIT_COUNT = 15;
 const EXIT_CODE_WITH_TRUNK_PREFIX = /^00\d{1,3}\(0\)/;
 
 /** What people write between two numbers. Each can also group the digits of one. */
-const NUMBER_SEPARATORS = [/[/,;|]/, /\s/];
+const NUMBER_SEPARATORS = [/[/,;|\r\n]/, /\s/];
 
 function countDigits(text: string): number {
 	return text.replace(/\D/g, "").length;

@@ -1,4 +1,4 @@
-import { removeInvisibleMarks } from "../text";
+import { removeMarksExceptJoiners, trimInvisibleCharacters } from "../text";
 import type { CardTypeDefinition } from "./definition";
 import { isEmailAddress } from "./email";
 import { offerCorrection, reportIncomplete, type ValidationReport } from "./validation";
@@ -9,19 +9,24 @@ const HOST_WITH_PORT = /^[^:]+:\d{1,5}(?:[/?#]|$)/;
 /** Schemes whose content can look like a port number, as in "sms:12345". */
 const NUMERIC_SCHEME = /^(?:tel|sms|smsto|mms|fax|geo):/i;
 
-/** "https//host", "http:/host" and "https://https://host", after "https://" has been added. */
-const MISTYPED_WEB_SCHEME = /^https?:(?!\/\/)|^https?:\/\/https?[:;.]?\/\//i;
+/** "htps//host", "http:/host" and "https://https://host", after "https://" has been added. */
+const MISTYPED_WEB_SCHEME = /^https?:(?!\/\/)|^https?:\/\/[a-z]+[:;.]?\/\//i;
 
 /** A label pasted with the address, as in "Menu: example.com", which would pass for a scheme. */
 const LEADING_LABEL = /^[^:/]+:\s/;
 
 const WEB_AUTHORITY = /^(https?:\/\/)([^/?#]*)/i;
 
-/** Punctuation from the text around an address. */
-const HOST_PUNCTUATION = /[<>"'();,：]/;
+/** Punctuation from the text around an address, or in its full-width form. */
+const HOST_PUNCTUATION = /[<>"'();,!*\\^`{|}：．。／]/;
 
-/** A host that starts with a dot or has two in a row, or a missing host or port. */
-const EMPTY_HOST_PART = /^[.:]|\.\.|:$/;
+/** A host that starts with a dot, has two in a row, or ends with its only one. */
+const EMPTY_HOST_LABEL = /^\.|\.\.|^[^.]*\.$/;
+
+/** A name or a bracketed IPv6 address, and the rest. */
+const HOST_AND_PORT = /^(\[[^\]]*\]|[^:]*)(.*)$/s;
+
+const MAX_PORT = 65_535;
 
 const WEB_SCHEMES = ["https", "http"];
 
@@ -30,9 +35,12 @@ function getHostAndPort(url: string): string | undefined {
 }
 
 function hasInvalidAuthority(url: string): boolean {
-	const host = getHostAndPort(url) ?? "";
-	const authority = WEB_AUTHORITY.exec(url)?.[2] ?? "";
-	return /\s/.test(authority) || HOST_PUNCTUATION.test(host) || EMPTY_HOST_PART.test(host);
+	const hostAndPort = getHostAndPort(url);
+	if (hostAndPort === undefined) return false;
+	const [, host = "", portSuffix = ""] = HOST_AND_PORT.exec(hostAndPort) ?? [];
+	const hasValidPort = /^(?::\d+)?$/.test(portSuffix) && Number(portSuffix.slice(1)) <= MAX_PORT;
+	const hasValidHost = host !== "" && !HOST_PUNCTUATION.test(host) && !EMPTY_HOST_LABEL.test(host);
+	return !hasValidHost || !hasValidPort || /\s/.test(WEB_AUTHORITY.exec(url)?.[2] ?? "");
 }
 
 /** True if one insertion, deletion, substitution or swap of neighbours makes the texts equal. */
@@ -65,30 +73,36 @@ function hasScheme(url: string): boolean {
 	return NUMERIC_SCHEME.test(url) || (SCHEME.test(url) && !HOST_WITH_PORT.test(url));
 }
 
-/** Trims whitespace and invisible marks. Inner marks stay: joiners are part of some words. */
-function trimUrl(input: string): string {
-	const visibleText = removeInvisibleMarks(input).trim();
-	const startIndex = input.indexOf(visibleText.charAt(0));
-	const endIndex = input.lastIndexOf(visibleText.slice(-1)) + 1;
-	return visibleText === "" ? "" : input.slice(startIndex, endIndex);
+function addMissingScheme(text: string): string {
+	return hasScheme(text) ? text : `https://${text.replace(/^\/\//, "")}`;
 }
 
-export function normalizeUrl(input: string, field: string, report: ValidationReport): string {
-	const text = trimUrl(input);
-	const url = hasScheme(text) ? text : `https://${text.replace(/^\/\//, "")}`;
+/** Reports what no reading of `url` can resolve. True if there is nothing. */
+function checkUrl(url: string, field: string, report: ValidationReport): boolean {
 	if (/[\t\r\n]/.test(url)) {
 		report.errors.push({ field, code: "urlHasLineBreak" });
 	} else if (getHostAndPort(url) === "" || /^\/*$/.test(url.replace(SCHEME, ""))) {
 		reportIncomplete(report, field, "urlRequired");
-	} else if (isEmailAddress(text) && !text.includes("/")) {
-		report.errors.push({ field, code: "urlIsEmailAddress" });
 	} else if (MISTYPED_WEB_SCHEME.test(url) || LEADING_LABEL.test(url) || hasInvalidAuthority(url)) {
 		reportIncomplete(report, field, "urlMalformed");
 	} else {
-		const webUrl = offerCorrection(report, { field, code: "urlScheme" }, url, correctScheme(url));
-		return offerCorrection(report, { field, code: "urlHost" }, webUrl, completeHost(webUrl));
+		return true;
 	}
-	return url;
+	return false;
+}
+
+export function normalizeUrl(input: string, field: string, report: ValidationReport): string {
+	const text = trimInvisibleCharacters(removeMarksExceptJoiners(input));
+	const url = addMissingScheme(text);
+	if (isEmailAddress(text) && !text.includes("/")) {
+		report.errors.push({ field, code: "urlIsEmailAddress" });
+		return url;
+	}
+	if (!checkUrl(url, field, report)) return url;
+	const chosenUrl = offerCorrection(report, { field, code: "urlScheme" }, url, correctScheme(url));
+	// The rules for a host apply only once the scheme is that of the web.
+	if (chosenUrl !== url && !checkUrl(chosenUrl, field, report)) return chosenUrl;
+	return offerCorrection(report, { field, code: "urlHost" }, chosenUrl, completeHost(chosenUrl));
 }
 
 export function encodeUrl(url: string): string {
@@ -101,9 +115,10 @@ export const urlDefinition: CardTypeDefinition<"url"> = {
 	encode: ({ url }) => encodeUrl(url),
 	summarize: ({ url }) => url.replace(/^https?:\/\/(?:www\.)?/i, "").replace(/\/$/, ""),
 	suggestName({ url }) {
-		const text = trimUrl(url);
-		const host = getHostAndPort(hasScheme(text) ? text : `https://${text}`) ?? "";
-		return host.replace(/^www\./i, "").replace(/:.*/, "");
+		const hostAndPort = getHostAndPort(addMissingScheme(trimInvisibleCharacters(url))) ?? "";
+		// What follows a space is free text.
+		const [host = ""] = HOST_AND_PORT.exec(hostAndPort)?.[1]?.split(/\s/, 1) ?? [];
+		return host.replace(/^www\./i, "");
 	},
 	listValues: ({ url }) => [{ label: "url", value: url }],
 };

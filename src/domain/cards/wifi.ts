@@ -1,5 +1,5 @@
 import { encodeUtf8 } from "../bytes";
-import { countCodePoints, removeDirectionMarks } from "../text";
+import { countCodePoints, removeMarksExceptJoiners } from "../text";
 import type { Payload } from "./cardSchema";
 import type { CardTypeDefinition } from "./definition";
 import { offerCorrection, reportIncomplete, type ValidationReport } from "./validation";
@@ -16,7 +16,11 @@ const WEP_KEY_LENGTHS = [5, 13, 16, 29].flatMap((byteCount) => [byteCount, 2 * b
 
 /** Outer spaces are valid in both fields, and also the commonest copying error. */
 function normalizeValue(input: string, field: string, report: ValidationReport): string {
-	const value = removeDirectionMarks(input);
+	// A copied line or table cell brings its delimiter, which no router's settings can hold.
+	const [value = "", ...otherLines] = removeMarksExceptJoiners(input)
+		.split(/[\t\r\n]+/)
+		.filter((line, _index, lines) => lines.length === 1 || line.trim() !== "");
+	if (otherLines.length > 0) report.errors.push({ field, code: "controlCharacter" });
 	return offerCorrection(report, { field, code: "outerSpaces" }, value, value.trim());
 }
 

@@ -32,7 +32,7 @@ function parseFields(printedText: string) {
 }
 
 export function isPrintedGs1(text: string): boolean {
-	return /^\(\d{2,4}\)/.test(text) && text.replace(PRINTED_FIELD, "") === "";
+	return /^\(\d{2,4}\)[\x20-\x7E]*$/.test(text) && text.replace(PRINTED_FIELD, "") === "";
 }
 
 /** A field of the wrong length would shift every field after it. */

@@ -50,24 +50,20 @@ function resolveInnerSpaces(value: string, report: ValidationReport): string {
 	return offerCorrection(report, { field, code: "innerSpaces" }, value, value.replaceAll(" ", ""));
 }
 
-function checkAscii(value: string, report: ValidationReport): boolean {
-	if (!checkRequiredValue(value, report)) return false;
-	const isAscii = /^[\x20-\x7E]*$/.test(value);
-	if (!isAscii) report.errors.push({ field, code: "asciiOnly" });
-	return isAscii;
-}
-
 const normalizeAscii: ValueRule = (input, report) => {
 	const value = cleanPrintedText(input.value);
-	return { value: checkAscii(value, report) ? resolveInnerSpaces(value, report) : value };
+	if (!checkRequiredValue(value, report)) return { value };
+	if (/^[\x20-\x7E]*$/.test(value)) return { value: resolveInnerSpaces(value, report) };
+	report.errors.push({ field, code: "asciiOnly" });
+	return { value };
 };
 
 /** Applies `plainRule` unless the value is printed GS1 data and the user says that it is GS1. */
-function allowGs1(plainRule: ValueRule): ValueRule {
+function allowGs1(plainRule: ValueRule, maxLength: number): ValueRule {
 	return (input, report) => {
 		const value = cleanPrintedText(input.value);
 		if (!isPrintedGs1(value)) return plainRule(input, report);
-		if (!checkAscii(value, report)) return { value };
+		if (!checkRequiredValue(value, report, maxLength)) return { value };
 		const answer = askQuestion(report, {
 			field,
 			code: "gs1Parentheses",
@@ -149,7 +145,7 @@ function createGtinRule(format: GtinFormat): ValueRule {
 
 /** How each format reads a typed value. */
 export const VALUE_RULES: Record<SymbolFormat, ValueRule> = {
-	CODE128: allowGs1(normalizeAscii),
+	CODE128: allowGs1(normalizeAscii, MAX_LINEAR_LENGTH),
 	EAN13: createGtinRule("EAN13"),
 	EAN8: createGtinRule("EAN8"),
 	UPCA: createGtinRule("UPCA"),
@@ -160,6 +156,6 @@ export const VALUE_RULES: Record<SymbolFormat, ValueRule> = {
 	CODABAR: normalizeCodabar,
 	QR: normalizeAnyText,
 	AZTEC: normalizeAnyText,
-	DATA_MATRIX: allowGs1(normalizeAnyText),
+	DATA_MATRIX: allowGs1(normalizeAnyText, MAX_TEXT_LENGTH),
 	PDF417: normalizeAnyText,
 };
