@@ -8,6 +8,7 @@ const untranspiledPackages = [
 	"standard-navigation",
 	"lucide-react-native",
 	"@exodus/bytes",
+	"@formatjs",
 ];
 
 const sharedConfig = {

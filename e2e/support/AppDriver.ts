@@ -68,22 +68,27 @@ export class AppDriver {
 		return this.page.evaluate(() => navigator.clipboard.readText());
 	}
 
+	protected matchLabel(label: string): string | RegExp {
+		return label;
+	}
+
 	getButton(name: string) {
-		return this.page.getByRole("button", { name, exact: true });
+		return this.page.getByRole("button", { name: this.matchLabel(name), exact: true });
 	}
 
 	getRadio(name: string) {
-		return this.page.getByRole("radio", { name, exact: true });
+		return this.page.getByRole("radio", { name: this.matchLabel(name), exact: true });
 	}
 
 	getField(label: string) {
 		return this.page
-			.getByLabel(label, { exact: true })
+			.getByLabel(this.matchLabel(label), { exact: true })
 			.and(this.page.locator("input:visible, textarea:visible"));
 	}
 
 	getText(text: string | RegExp) {
-		return this.page.getByText(text, { exact: true }).filter({ visible: true });
+		const pattern = typeof text === "string" ? this.matchLabel(text) : text;
+		return this.page.getByText(pattern, { exact: true }).filter({ visible: true });
 	}
 
 	getPreview() {

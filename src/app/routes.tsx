@@ -194,6 +194,26 @@ function SettingsRoute({ navigation }: RouteProps<"settings">) {
 	);
 }
 
+function CardOrderRoute({ navigation }: RouteProps<"cardOrder">) {
+	return <CardOrderScreen onClose={navigation.goBack} />;
+}
+
+function DefaultColorsRoute({ navigation }: RouteProps<"defaultColors">) {
+	return <DefaultColorsScreen onClose={navigation.goBack} />;
+}
+
+function WidgetHelpRoute({ navigation }: RouteProps<"widgetHelp">) {
+	return <WidgetHelpScreen onClose={navigation.goBack} />;
+}
+
+function PrivacyRoute({ navigation }: RouteProps<"privacy">) {
+	return <PrivacyScreen onClose={navigation.goBack} />;
+}
+
+function CreditsRoute({ navigation }: RouteProps<"credits">) {
+	return <CreditsScreen onClose={navigation.goBack} />;
+}
+
 /** Metro's inline requires evaluate each screen when its route first renders. */
 export const ROUTES: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = {
 	cardList: CardListRoute,
@@ -206,9 +226,9 @@ export const ROUTES: { [Name in RouteName]: ComponentType<RouteProps<Name>> } = 
 	emptyWidget: EmptyWidgetRoute,
 	upgrade: UpgradeRoute,
 	settings: SettingsRoute,
-	cardOrder: ({ navigation }) => <CardOrderScreen onClose={navigation.goBack} />,
-	defaultColors: ({ navigation }) => <DefaultColorsScreen onClose={navigation.goBack} />,
-	widgetHelp: ({ navigation }) => <WidgetHelpScreen onClose={navigation.goBack} />,
-	privacy: ({ navigation }) => <PrivacyScreen onClose={navigation.goBack} />,
-	credits: ({ navigation }) => <CreditsScreen onClose={navigation.goBack} />,
+	cardOrder: CardOrderRoute,
+	defaultColors: DefaultColorsRoute,
+	widgetHelp: WidgetHelpRoute,
+	privacy: PrivacyRoute,
+	credits: CreditsRoute,
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { createDevStore } from "../../dev/devStore";
+import { createDevStore, type DevState } from "../../dev/devStore";
 import { createFakePhone, type FakePhone } from "../../dev/fakePhone";
 import { MainRoot } from "../app/MainRoot";
 import { createAppRuntime } from "../app/runtime";
@@ -50,4 +50,12 @@ export function getButton(name: string) {
 
 export async function pressButtons(...names: string[]): Promise<void> {
 	for (const name of names) await runAndSettle(() => fireEvent.press(getButton(name)));
+}
+
+export function typeText(label: string, text: string): void {
+	fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export function setForeground({ devStore }: FakePhone, foreground: DevState["foreground"]) {
+	return runAndSettle(() => devStore.setState({ foreground }));
 }

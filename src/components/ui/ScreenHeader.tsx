@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		gap: 8,
 	},
-	title: { flex: 1 },
+	title: { flex: 1, paddingVertical: 6 },
 	action: { minWidth: SIZES.touchTarget },
 	screenTitle: { flexShrink: 1, paddingHorizontal: 4, paddingVertical: 6 },
 });

@@ -19,7 +19,7 @@ import { useBottomPadding } from "./Screen";
 import { useBackHandler, useModalFocus } from "./ScreenScope";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
-import { useWindowArea } from "./windowArea";
+import { useIsShortWindow, useWindowArea } from "./windowArea";
 
 // Reanimated skips the animation when the system's reduced-motion setting is on.
 const TIMING = { duration: STATE_DURATION_MS, easing: Easing.out(Easing.cubic) };
@@ -71,6 +71,7 @@ export function Sheet({ title, message, illustration, closeLabel, onClose, child
 	const sheetRef = useRef<BottomSheet>(null);
 	const closeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 	const { top, left, right } = useSafeAreaInsets();
+	const isShortWindow = useIsShortWindow();
 	const paddingBottom = useBottomPadding();
 	const marginHorizontal = Math.max(
 		left,
@@ -112,7 +113,7 @@ export function Sheet({ title, message, illustration, closeLabel, onClose, child
 					<BottomSheetScrollView>
 						<View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
 							<View style={styles.heading}>
-								{illustration}
+								{!isShortWindow && illustration}
 								<Text role="heading" variant="heading" isCentered>
 									{title}
 								</Text>

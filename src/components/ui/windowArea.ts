@@ -4,6 +4,9 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 /** Material's boundary between the compact and medium height classes, in dp. */
 const MAX_SHORT_HEIGHT = 480;
 
+/** In dp. Android's narrowest common phone is this wide. */
+const MIN_REGULAR_WIDTH = 360;
+
 const MAX_REGULAR_FONT_SCALE = 1.4;
 
 /** In dp, without the system bars. */
@@ -23,6 +26,10 @@ export function useWindowArea(): WindowArea {
 /** True for a phone in landscape, and for a split screen. */
 export function useIsShortWindow(): boolean {
 	return useSafeAreaFrame().height < MAX_SHORT_HEIGHT;
+}
+
+export function useIsNarrowWindow(): boolean {
+	return useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
 }
 
 /** True when text is too large for two labels to share a row. */

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { TextInput } from "react-native";
-import { getEncodedText } from "@/domain/cards/card";
-import { advanceTime, getButton, pressButtons, renderApp } from "@/test/renderApp";
+import { getEncodedText } from "@/domain/cards/content";
+import { advanceTime, getButton, pressButtons, renderApp, typeText } from "@/test/renderApp";
 
 async function openForm(typeLabel) {
 	const app = await renderApp();
@@ -10,7 +10,6 @@ async function openForm(typeLabel) {
 }
 
 const getField = (label) => screen.getByLabelText(label);
-const typeText = (label, text) => fireEvent.changeText(getField(label), text);
 const selectOption = (name) => fireEvent.press(screen.getByRole("radio", { name }));
 
 it.each([
@@ -29,7 +28,7 @@ it.each([
 	],
 	["Phone", { "Phone number": "+1 202 555 0142" }, "tel:+12025550142"],
 	["Payment", { "Payment link or code": "bitcoin:abc" }, "bitcoin:abc"],
-	["Barcode", { "Number or text": "0042" }, "0042"],
+	["Barcode", { Number: "0042" }, "0042"],
 ])("the %s form saves its fields", async (typeLabel, values, expectedText) => {
 	const app = await openForm(typeLabel);
 
@@ -48,7 +47,7 @@ it.each([
 	["Email", "Email address", "hello@", "Enter a valid email address"],
 	["Phone", "Phone number", "123", "Phone number needs 7 to 15 digits"],
 	["Payment", "Payment link or code", "", "Enter a payment link or code"],
-	["Barcode", "Number or text", "", "Enter what is printed under the bars"],
+	["Barcode", "Number", "", "Enter what is printed under the bars"],
 ])(
 	"the %s form reports an incomplete %s only once the field is left",
 	async (typeLabel, label, text, message) => {
@@ -115,7 +114,95 @@ describe("the WiFi form", () => {
 	});
 });
 
+describe("the card name", () => {
+	it("follows the network until it is edited", async () => {
+		await openForm("WiFi");
+
+		typeText("Network name", "Harbour");
+
+		expect(getField("Card name").props.value).toBe("Harbour");
+	});
+
+	it("stays as it was edited", async () => {
+		await openForm("WiFi");
+		typeText("Card name", "Guests");
+
+		typeText("Network name", "Harbour");
+
+		expect(getField("Card name").props.value).toBe("Guests");
+	});
+});
+
+it.each([
+	["DE", "Bank"],
+	["IN", "UPI"],
+	["BR", "Pix"],
+])("in the region %s offers the %s form first", async (regionCode, expectedMethod) => {
+	const app = await renderApp();
+	app.services.system.getRegionCode = () => regionCode;
+
+	await pressButtons("Create", "Payment");
+
+	expect(screen.getByRole("radio", { name: expectedMethod })).toBeChecked();
+});
+
+it("moves a bare IBAN into the bank form in one tap", async () => {
+	await openForm("Payment");
+	typeText("Payment link or code", "DE89370400440532013000");
+
+	await pressButtons("Make a bank transfer code");
+
+	expect(getField("IBAN").props.value.replaceAll(" ", "")).toBe("DE89370400440532013000");
+});
+
+describe("a question", () => {
+	async function typeAmbiguousNumber() {
+		const app = await openForm("Barcode");
+		typeText("Card name", "Gift");
+		typeText("Number", "GIFT 4912");
+		await advanceTime(1000);
+		return app;
+	}
+
+	it("disables Save until it is answered", async () => {
+		await typeAmbiguousNumber();
+
+		expect(getButton("Save")).toBeDisabled();
+	});
+
+	it.each([
+		["Keep the spaces", "GIFT 4912"],
+		["Remove them: GIFT4912", "GIFT4912"],
+	])("that is answered with %s saves %s", async (answer, expectedText) => {
+		const app = await typeAmbiguousNumber();
+
+		selectOption(answer);
+		await pressButtons("Save");
+
+		expect(app.stores.cards.getState().cards.map(getEncodedText)).toEqual([expectedText]);
+	});
+});
+
 describe("the barcode form", () => {
+	it("offers all 13 formats under More formats", async () => {
+		await openForm("Barcode");
+
+		await pressButtons("More formats");
+
+		const group = screen.getByLabelText("Which one looks like your card?");
+		expect(within(group).getAllByRole("radio")).toHaveLength(13);
+	});
+
+	it("keeps the user's format when the number suggests another", async () => {
+		await openForm("Barcode");
+		selectOption("Code 128");
+
+		typeText("Number", "4006381333931");
+		await advanceTime(150);
+
+		expect(screen.getByRole("radio", { name: "Code 128" })).toBeChecked();
+	});
+
 	it("uses a number pad for a numeric format", async () => {
 		await openForm("Barcode");
 
@@ -180,6 +267,7 @@ describe("long text", () => {
 
 		typeText("Web address", `example.com/${path}`);
 		await advanceTime(150);
+		await advanceTime(1);
 
 		expect(screen.getByText("Too long to encode")).toBeOnTheScreen();
 		expect(getButton("Save")).toBeDisabled();

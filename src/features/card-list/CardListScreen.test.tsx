@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import * as payloadModule from "@/domain/cards/payload";
+import * as descriptionModule from "@/domain/cards/description";
 import { createTestBinding, createTestCards } from "@/test/fixtures";
 import {
 	advanceTime,
@@ -16,13 +16,13 @@ it("renders one tile again when one card is edited", async () => {
 	const cards = createTestCards(6);
 	const app = await renderApp({ cards, isPro: true });
 	// Each render of a tile summarises its card once.
-	const summarizePayload = jest.spyOn(payloadModule, "summarizePayload");
+	const summarizeCard = jest.spyOn(descriptionModule, "summarizeCard");
 
 	await runAndSettle(() =>
 		app.stores.cards.getState().saveCard("card-2", { ...cards[1], name: "Renamed" }),
 	);
 
-	expect(summarizePayload.mock.calls).toEqual([["url", cards[1].payload]]);
+	expect(summarizeCard.mock.calls).toMatchObject([[{ name: "Renamed" }]]);
 });
 
 it("mounts only the visible tiles of a large collection", async () => {
@@ -45,6 +45,14 @@ it("tells TalkBack which cards have a widget", async () => {
 	await renderApp({ cards: createTestCards(1), bindings: [createTestBinding()] });
 
 	expect(getButton("Card 1").props.accessibilityHint).toContain("On your home screen");
+});
+
+it("does not mark a card whose widget is locked", async () => {
+	const bindings = [createTestBinding(), createTestBinding({ widgetId: 2, cardId: "card-2" })];
+
+	await renderApp({ cards: createTestCards(2), bindings });
+
+	expect(getButton("Card 2").props.accessibilityHint).not.toContain("On your home screen");
 });
 
 it.each([
@@ -77,12 +85,12 @@ it("does not show an ad that arrives after the timeout", async () => {
 });
 
 it.each([
-	[{ storage: { cards: "[{" } }, "Some cards couldn’t be read"],
+	[{ storage: { cards: "[{" } }, "1 card couldn’t be read"],
 	[{ storage: { cards: '[{"type":"ticket"},{}]' } }, "2 cards couldn’t be read"],
 	[{ storage: { bindings: "[{" } }, "Widget choices couldn’t be read"],
 	[{ storage: { entitlement: "{" } }, "Your plan couldn’t be read"],
 	[{ storage: { settings: "{" } }, "Your settings couldn’t be read"],
-	[{ storage: { formatVersion: "2" } }, "Your cards were saved by a newer version"],
+	[{ storage: { formatVersion: "99" } }, "Your cards were saved by a newer version"],
 	[{ dev: { isWidgetHostFailing: true } }, "Couldn’t update your widgets"],
 ])("starts with %j and explains it", async (data, expectedText) => {
 	await renderApp(data);
@@ -91,11 +99,11 @@ it.each([
 });
 
 it("keeps a storage notice dismissed after a restart", async () => {
-	const app = await renderApp({ storage: { cards: '[{"type":"ticket"}]' } });
+	const app = await renderApp({ storage: { bindings: "[{" } });
 	await pressButtons("Dismiss");
 
 	screen.unmount();
 	await renderPhone(app);
 
-	expect(screen.queryByText("1 card couldn’t be read")).toBeNull();
+	expect(screen.queryByText("Widget choices couldn’t be read")).toBeNull();
 });

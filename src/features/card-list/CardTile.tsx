@@ -13,7 +13,7 @@ import { BOX_SHADOWS, CORNER_RADIUS } from "@/theme/metrics";
 
 const THUMBNAIL_SIZE = 50;
 
-/** Below this tile width, in dp, the thumbnail leaves the summary more space. */
+/** Below this tile width, in dp, the name and the thumbnail are smaller. */
 const MIN_REGULAR_WIDTH = 160;
 const NARROW_THUMBNAIL_SIZE = 40;
 
@@ -31,6 +31,7 @@ export const CardTile = memo(function CardTile(props: CardTileProps) {
 	const { t } = useTranslation();
 	const playHaptic = useHaptics();
 	const color = getContrastingColor(card.accentColor);
+	const isNarrow = width < MIN_REGULAR_WIDTH;
 	const summary = summarizeCard(card);
 	const hintParts = [t(`types.${card.type}.label`), summary, hasWidget && t("list.hasWidget")];
 	return (
@@ -47,7 +48,11 @@ export const CardTile = memo(function CardTile(props: CardTileProps) {
 			style={[styles.tile, { width, height, backgroundColor: card.accentColor }]}
 		>
 			<View style={styles.nameRow}>
-				<Text variant="tileName" numberOfLines={2} style={[styles.fill, { color }]}>
+				<Text
+					variant="tileName"
+					numberOfLines={2}
+					style={[styles.fill, isNarrow && styles.narrowName, { color }]}
+				>
 					{card.name}
 				</Text>
 				{hasWidget && (
@@ -68,10 +73,7 @@ export const CardTile = memo(function CardTile(props: CardTileProps) {
 						{summary}
 					</Text>
 				</View>
-				<CodeThumbnail
-					code={card}
-					size={width < MIN_REGULAR_WIDTH ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
-				/>
+				<CodeThumbnail code={card} size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE} />
 			</View>
 		</ScalePressable>
 	);
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
 	},
 	fill: { flex: 1 },
 	nameRow: { flexDirection: "row", gap: 4 },
+	narrowName: { fontSize: 14 },
 	marker: { padding: 2 },
 	contentRow: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
 	summary: { alignItems: "flex-start", gap: 2, paddingBottom: 2 },

@@ -6,11 +6,14 @@ import { ScalePressable } from "@/components/ui/ScalePressable";
 import { Screen, ScreenBody } from "@/components/ui/Screen";
 import { ScreenHeader, ScreenTitle } from "@/components/ui/ScreenHeader";
 import { SectionLabel, Text } from "@/components/ui/Text";
-import { useIsLargeText } from "@/components/ui/windowArea";
+import { useIsLargeText, useIsNarrowWindow } from "@/components/ui/windowArea";
 import type { CardType } from "@/domain/cards/cardSchema";
 import { CARD_TYPES } from "@/domain/cards/cardTypes";
 import { CORNER_RADIUS, SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
+
+/** In dp. */
+const NARROW_ICON_SIZE = 28;
 
 export type CardSource = "camera" | "photo" | "file";
 
@@ -48,6 +51,7 @@ export function CardTypeScreen({ onSelect, onSelectSource, onClose }: CardTypeSc
 	const { t } = useTranslation();
 	const { surface: backgroundColor, border: borderColor } = useColors();
 	const cellStyle = useIsLargeText() ? styles.fullCell : styles.halfCell;
+	const isNarrow = useIsNarrowWindow();
 	return (
 		<Screen>
 			<ScreenHeader onBack={onClose} />
@@ -62,14 +66,14 @@ export function CardTypeScreen({ onSelect, onSelectSource, onClose }: CardTypeSc
 								icon="photo"
 								variant="secondary"
 								onPress={() => onSelectSource("photo")}
-								style={cellStyle}
+								style={[cellStyle, styles.source]}
 							/>
 							<Button
 								label={t("scan.fromFile")}
 								icon="file"
 								variant="secondary"
 								onPress={() => onSelectSource("file")}
-								style={cellStyle}
+								style={[cellStyle, styles.source]}
 							/>
 						</View>
 						<SectionLabel>{t("scan.orMakeOne")}</SectionLabel>
@@ -84,7 +88,7 @@ export function CardTypeScreen({ onSelect, onSelectSource, onClose }: CardTypeSc
 							onPress={() => onSelect(type)}
 							style={[cellStyle, styles.type, { backgroundColor, borderColor }]}
 						>
-							<IconBox name={type} isAccented />
+							<IconBox name={type} size={isNarrow ? NARROW_ICON_SIZE : undefined} isAccented />
 							<Text variant="row" style={styles.text}>
 								{t(`types.${type}.label`)}
 							</Text>
@@ -110,6 +114,7 @@ const styles = StyleSheet.create({
 		borderRadius: CORNER_RADIUS.tile,
 	},
 	scanTitle: { fontSize: 19, lineHeight: 26 },
+	source: { paddingHorizontal: 4 },
 	text: { flex: 1 },
 	type: {
 		minHeight: 72,

@@ -73,7 +73,7 @@ export function CardPresentation({
 			card={card}
 			color={colors.text}
 			textWidth={(columnWidth - 2 * SIZES.screenMargin) / area.fontScale}
-			isNameSingleLine={!hasFooter}
+			isNameSingleLine={arrangement === "rotated" || area.width > area.height}
 		/>
 	);
 

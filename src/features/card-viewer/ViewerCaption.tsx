@@ -38,7 +38,7 @@ export function ViewerCaption({ card, color, textWidth, isNameSingleLine }: View
 				<Text
 					role="heading"
 					variant="heading"
-					numberOfLines={isNameSingleLine ? 1 : undefined}
+					numberOfLines={isNameSingleLine ? 1 : 2}
 					style={[styles.name, { color }]}
 				>
 					{card.name}

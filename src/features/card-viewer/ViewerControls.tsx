@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, type ButtonColors } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenFooter } from "@/components/ui/Screen";
+import { useIsNarrowWindow } from "@/components/ui/windowArea";
 import { SIZES } from "@/theme/metrics";
 
 type ViewerToolbarProps = {
@@ -44,6 +45,7 @@ type ViewerFooterProps = {
 
 export function ViewerFooter({ colors, onAddWidget, onShare }: ViewerFooterProps) {
 	const { t } = useTranslation();
+	const isNarrow = useIsNarrowWindow();
 	return (
 		<ScreenFooter>
 			<View style={styles.actions}>
@@ -57,14 +59,18 @@ export function ViewerFooter({ colors, onAddWidget, onShare }: ViewerFooterProps
 						style={styles.addAction}
 					/>
 				)}
-				<Button
-					label={t("viewer.share")}
-					icon="share"
-					variant="secondary"
-					colors={colors}
-					onPress={onShare}
-					style={styles.shareAction}
-				/>
+				{onAddWidget && isNarrow ? (
+					<IconButton icon="share" label={t("viewer.share")} colors={colors} onPress={onShare} />
+				) : (
+					<Button
+						label={t("viewer.share")}
+						icon="share"
+						variant="secondary"
+						colors={colors}
+						onPress={onShare}
+						style={styles.shareAction}
+					/>
+				)}
 			</View>
 		</ScreenFooter>
 	);
@@ -85,7 +91,7 @@ const styles = StyleSheet.create({
 		paddingVertical: SIZES.gap,
 	},
 	spacer: { flex: 1, marginHorizontal: -4 },
-	actions: { flexDirection: "row", gap: 10 },
+	actions: { flexDirection: "row", alignItems: "center", gap: 10 },
 	addAction: { flexGrow: 1, flexShrink: 1 },
 	shareAction: { flexGrow: 2 },
 });

@@ -10,12 +10,13 @@ it("keeps text and buttons legible for any colour pair", () => {
 		color.map((value) => [value, value]),
 	);
 	const property = fc.property(colorPair, ([fgColor, bgColor]) => {
-		const { text, filledButton, tintedButton } = getViewerColors({ fgColor, bgColor });
+		const { text, secondaryText, panel, button } = getViewerColors({ fgColor, bgColor });
 
 		for (const { content, background } of [
 			{ content: text, background: bgColor },
-			filledButton,
-			tintedButton,
+			{ content: secondaryText, background: bgColor },
+			{ content: secondaryText, background: panel },
+			button,
 		]) {
 			expect(calculateContrast(content, background)).toBeGreaterThanOrEqual(4.5);
 		}

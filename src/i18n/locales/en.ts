@@ -86,8 +86,8 @@ export const en = {
 		payment: {
 			label: "Payment",
 			hint: "Get paid",
-			newTitle: "New payment card",
-			editTitle: "Edit payment card",
+			newTitle: "New payment code",
+			editTitle: "Edit payment code",
 			signLine: "Scan with your payment app",
 		},
 		barcode: {
