@@ -1,8 +1,6 @@
 import { execFileSync } from "node:child_process";
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
-
-const EXPORT_DIRECTORY = "build/android-export";
 
 /** Runs a command of a locally installed package, offline, and returns its output. */
 export function runPackageCommand(
@@ -24,21 +22,29 @@ export function runPackageCommand(
 	});
 }
 
-/** Exports the production Android bundle and returns the output file that ends with `extension`. */
-export function exportAndroidBundle(extension: ".hbc" | ".hbc.map"): Buffer {
+export type AndroidBundle = {
+	/** The minified JavaScript. */
+	filePath: string;
+	/** Relative to the project, in the bundle's order: Metro's prelude, then one for each module. */
+	sourcePaths: string[];
+};
+
+/** Returns the path of the exported bundle. Its source map has the same path with ".map" added. */
+function runAndroidExport(outputDirectory: string, flags: string[]): string {
 	// An external source map also moves debug information out of the bytecode.
-	const mapFlags = extension === ".hbc.map" ? ["--source-maps", "external"] : [];
-	runPackageCommand([
-		"expo",
-		"export",
-		"--platform",
-		"android",
-		...mapFlags,
-		"--output-dir",
-		EXPORT_DIRECTORY,
-	]);
-	const directory = path.join(EXPORT_DIRECTORY, "_expo/static/js/android");
-	const fileName = readdirSync(directory).find((name) => name.endsWith(extension));
-	if (!fileName) throw new Error(`${directory} has no ${extension} file`);
-	return readFileSync(path.join(directory, fileName));
+	const options = ["--platform", "android", "--source-maps", "external", ...flags];
+	runPackageCommand(["expo", "export", ...options, "--output-dir", outputDirectory]);
+	const metadata = JSON.parse(readFileSync(path.join(outputDirectory, "metadata.json"), "utf8"));
+	return path.join(outputDirectory, metadata.fileMetadata.android.bundle);
+}
+
+/** Exports the production bundle as JavaScript. */
+export function exportAndroidBundle(): AndroidBundle {
+	const filePath = runAndroidExport("build/android-bundle", ["--no-bytecode"]);
+	return { filePath, sourcePaths: JSON.parse(readFileSync(`${filePath}.map`, "utf8")).sources };
+}
+
+/** Exports the production bundle as Hermes bytecode, and returns the file's path. */
+export function exportAndroidBytecode(): string {
+	return runAndroidExport("build/android-bytecode", []);
 }
