@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 /** How the user last showed a card. Each choice is absent until it has been made. */
 export const viewerEntrySchema = z.object({

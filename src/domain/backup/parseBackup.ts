@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { CARD_MIGRATIONS } from "../cards/cardMigrations";
 import { type CardRecord, cardRecordSchema } from "../cards/cardSchema";
 import { CARD_TYPES } from "../cards/cardTypes";
@@ -12,6 +12,7 @@ import {
 } from "../importing/importResult";
 import { MAX_BACKUP_BYTE_COUNT, MAX_CARD_COUNT } from "../importing/limits";
 import { createCodeRejection, createRejectedRecord, isRejection } from "../importing/records";
+import { integerSchema } from "../integerSchema";
 import { migrateRecord } from "../migration";
 import { findCodeProblem } from "../symbols/capacity";
 import type { Code } from "../symbols/code";
@@ -22,8 +23,11 @@ import { exceedsValueCount, measureRecord } from "./backupSize";
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
-const newerVersionSchema = z.object({ version: z.int().gt(BACKUP_VERSION) });
-const bodySchema = z.object({ version: z.int().min(1), cards: z.custom<unknown[]>(Array.isArray) });
+const newerVersionSchema = z.object({ version: integerSchema.gt(BACKUP_VERSION) });
+const bodySchema = z.object({
+	version: integerSchema.min(1),
+	cards: z.custom<unknown[]>(Array.isArray),
+});
 const nameSchema = z.object({ name: z.string() });
 const unknownTypeSchema = z.object({
 	type: z.string().refine((type) => !CARD_TYPES.some((knownType) => knownType === type)),

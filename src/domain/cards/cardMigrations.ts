@@ -1,6 +1,7 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { calculateChecksum } from "../checksum";
 import { getAccentColorAt } from "../colors";
+import { integerSchema } from "../integerSchema";
 import type { Migration } from "../migration";
 import { addGeometry } from "../symbols/symbol";
 import { contentSchema } from "./cardSchema";
@@ -9,10 +10,10 @@ import { getContentFormat, getEncodedText } from "./content";
 function createVersion1SymbolSchema() {
 	return z.object({
 		symbol: z.object({
-			rowCount: z.int(),
-			columnCount: z.int(),
-			quietZoneLeft: z.int(),
-			quietZoneRight: z.int(),
+			rowCount: integerSchema,
+			columnCount: integerSchema,
+			quietZoneLeft: integerSchema,
+			quietZoneRight: integerSchema,
 			runs: z.string(),
 		}),
 		symbolChecksum: z.number(),

@@ -1,5 +1,6 @@
 // Other modules import only types from here where they can, because zod is slow to evaluate.
-import { z } from "zod";
+import { z } from "zod/v3";
+import { integerSchema } from "../integerSchema";
 import { SYMBOL_FORMATS } from "../symbols/formats";
 import { symbolSchema } from "../symbols/symbolSchema";
 import { WIFI_SECURITY_TYPES } from "./wifi";
@@ -45,7 +46,7 @@ export type Payload<Type extends CardType> = z.infer<(typeof PAYLOAD_SCHEMAS)[Ty
 /** A scanned or imported code. When a card has one, its payload is only a description. */
 const rawCodeSchema = z.object({
 	format: z.enum(SYMBOL_FORMATS),
-	base64: z.base64(),
+	base64: z.string().base64(),
 	isGs1: z.boolean(),
 });
 
@@ -87,9 +88,9 @@ export const attributesSchema = z.object({
 
 const metadataSchema = z.object({
 	id: z.string().min(1),
-	sortOrder: z.int(),
-	createdAt: z.int(),
-	updatedAt: z.int(),
+	sortOrder: integerSchema,
+	createdAt: integerSchema,
+	updatedAt: integerSchema,
 });
 
 /** A card without its symbol, as a backup holds it. */

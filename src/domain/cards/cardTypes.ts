@@ -21,4 +21,4 @@ export const DEFINITIONS: { [Type in CardType]: CardTypeDefinition<Type> } = {
 	barcode: barcodeDefinition,
 };
 
-export const CARD_TYPES = Object.keys(DEFINITIONS) as CardType[];
+export const CARD_TYPES = Object.keys(DEFINITIONS) as [CardType, ...CardType[]];

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 import { SYMBOL_FORMATS } from "../symbols/formats";
 import { attributesSchema, type CardType, contentSchema, PAYLOAD_SCHEMAS } from "./cardSchema";
 import { CARD_TYPES } from "./cardTypes";

@@ -1,10 +1,11 @@
-import { z } from "zod";
+import { z } from "zod/v3";
+import { integerSchema } from "../integerSchema";
 
 export const entitlementSchema = z.object({
 	isPro: z.boolean(),
 	productId: z.string(),
 	purchaseToken: z.string(),
-	verifiedAt: z.int(),
+	verifiedAt: integerSchema,
 	/** Pro has ended, and the user has not yet dismissed the notice. */
 	hasLapsed: z.boolean().optional(),
 });

@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type { z } from "zod/v3";
 import { FORMATS, type SymbolFormat, type SymbolKind } from "./formats";
 import type { symbolSchema } from "./symbolSchema";
 

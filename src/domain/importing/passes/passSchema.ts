@@ -1,9 +1,9 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 /** Issuers write null, and values of other types, for keys that they do not use. */
 const optionalText = z.string().optional().catch(undefined);
 const optionalFlag = z.boolean().optional().catch(undefined);
-const optionalValue = z.union([z.string(), z.number()]).optional().catch(undefined);
+const optionalValue = z.union([z.string(), z.number().finite()]).optional().catch(undefined);
 
 /** The items are parsed one by one, and only as many as a card can keep. */
 const list = z.custom<unknown[]>(Array.isArray).catch([]);
