@@ -2,14 +2,22 @@ import { StyleSheet, View } from "react-native";
 import { CORNER_RADIUS } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
 import { useIsRightToLeft } from "./direction";
-import { DIRECTIONAL_ICONS, ICONS, type IconName } from "./icons";
+import { ICONS, type IconName } from "./icons";
+import { VIEWER_ICONS } from "./viewerIcons";
+
+/** These point along the reading direction, so they are mirrored in a right-to-left language. */
+const DIRECTIONAL_ICONS: IconName[] = ["back", "chevron"];
+
+function isViewerIcon(name: IconName): name is keyof typeof VIEWER_ICONS {
+	return name in VIEWER_ICONS;
+}
 
 type IconProps = { name: IconName; size?: number; color?: string };
 
 /** Decorative: the control that contains it carries the label. */
 export function Icon({ name, size = 20, color }: IconProps) {
 	const colors = useColors();
-	const Glyph = ICONS[name];
+	const Glyph = isViewerIcon(name) ? VIEWER_ICONS[name] : ICONS[name];
 	const isMirrored = useIsRightToLeft() && DIRECTIONAL_ICONS.includes(name);
 	return (
 		<View aria-hidden style={isMirrored && styles.mirrored}>

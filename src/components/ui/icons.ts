@@ -14,11 +14,7 @@ import CircleQuestionMarkIcon from "lucide-react-native/icons/circle-question-ma
 import ClipboardPasteIcon from "lucide-react-native/icons/clipboard-paste";
 import ClockIcon from "lucide-react-native/icons/clock";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
-import CopyIcon from "lucide-react-native/icons/copy";
 import DownloadIcon from "lucide-react-native/icons/download";
-import EllipsisVerticalIcon from "lucide-react-native/icons/ellipsis-vertical";
-import EyeIcon from "lucide-react-native/icons/eye";
-import EyeOffIcon from "lucide-react-native/icons/eye-off";
 import FilePenIcon from "lucide-react-native/icons/file-pen";
 import FileTextIcon from "lucide-react-native/icons/file-text";
 import FileXIcon from "lucide-react-native/icons/file-x";
@@ -34,20 +30,16 @@ import LockIcon from "lucide-react-native/icons/lock";
 import MailIcon from "lucide-react-native/icons/mail";
 import Maximize2Icon from "lucide-react-native/icons/maximize-2";
 import NotebookPenIcon from "lucide-react-native/icons/notebook-pen";
-import PencilIcon from "lucide-react-native/icons/pencil";
 import PhoneIcon from "lucide-react-native/icons/phone";
-import PinIcon from "lucide-react-native/icons/pin";
 import PlusIcon from "lucide-react-native/icons/plus";
 import PrinterIcon from "lucide-react-native/icons/printer";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
 import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
-import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
 import ScanLineIcon from "lucide-react-native/icons/scan-line";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchXIcon from "lucide-react-native/icons/search-x";
 import SettingsIcon from "lucide-react-native/icons/settings";
-import Share2Icon from "lucide-react-native/icons/share-2";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import SparklesIcon from "lucide-react-native/icons/sparkles";
 import SquareDashedIcon from "lucide-react-native/icons/square-dashed";
@@ -60,7 +52,7 @@ import UserIcon from "lucide-react-native/icons/user";
 import VibrateIcon from "lucide-react-native/icons/vibrate";
 import WalletIcon from "lucide-react-native/icons/wallet";
 import WifiIcon from "lucide-react-native/icons/wifi";
-import XIcon from "lucide-react-native/icons/x";
+import type { VIEWER_ICONS } from "./viewerIcons";
 
 export const ICONS = {
 	add: PlusIcon,
@@ -73,16 +65,13 @@ export const ICONS = {
 	chevron: ChevronRightIcon,
 	chevronDown: ChevronDownIcon,
 	chevronUp: ChevronUpIcon,
-	close: XIcon,
 	confirmed: CircleCheckIcon,
 	contact: UserIcon,
-	copy: CopyIcon,
 	credits: HeartIcon,
 	delete: Trash2Icon,
 	deleted: SquareDashedIcon,
 	draft: FilePenIcon,
 	dragHandle: GripVerticalIcon,
-	edit: PencilIcon,
 	email: MailIcon,
 	error: CircleAlertIcon,
 	expand: Maximize2Icon,
@@ -90,11 +79,9 @@ export const ICONS = {
 	fileError: FileXIcon,
 	haptics: VibrateIcon,
 	help: CircleQuestionMarkIcon,
-	hide: EyeOffIcon,
 	importFile: UploadIcon,
 	info: InfoIcon,
 	lock: LockIcon,
-	menu: EllipsisVerticalIcon,
 	moveToTop: ArrowUpToLineIcon,
 	noResults: SearchXIcon,
 	note: NotebookPenIcon,
@@ -104,7 +91,6 @@ export const ICONS = {
 	pending: ClockIcon,
 	phone: PhoneIcon,
 	photo: ImageIcon,
-	pin: PinIcon,
 	print: PrinterIcon,
 	privacy: ShieldCheckIcon,
 	pro: SparklesIcon,
@@ -112,12 +98,9 @@ export const ICONS = {
 	reorder: ArrowUpDownIcon,
 	reset: RefreshCwIcon,
 	restore: RotateCcwIcon,
-	rotate: RotateCwIcon,
 	scan: ScanLineIcon,
 	search: SearchIcon,
 	settings: SettingsIcon,
-	share: Share2Icon,
-	show: EyeIcon,
 	text: TypeIcon,
 	ticket: TicketIcon,
 	torch: FlashlightIcon,
@@ -128,7 +111,4 @@ export const ICONS = {
 	wifi: WifiIcon,
 };
 
-export type IconName = keyof typeof ICONS;
-
-/** These point along the reading direction, so they are mirrored in a right-to-left language. */
-export const DIRECTIONAL_ICONS: IconName[] = ["back", "chevron"];
+export type IconName = keyof typeof ICONS | keyof typeof VIEWER_ICONS;

@@ -47,6 +47,17 @@ function parseJson(text: string): unknown {
 	}
 }
 
+/**
+ * A widget tap reads the whole text from both files. One character outside ASCII would make the
+ * engine convert all of it to UTF-16, which takes several times as long as copying it.
+ */
+function escapeNonAscii(json: string): string {
+	return json.replace(
+		/[\u0080-\uffff]/g,
+		(character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+	);
+}
+
 /** Records are immutable, so a save computes only the checksums of those that changed. */
 const lineCache = new WeakMap<object, string>();
 
@@ -54,7 +65,7 @@ function serializeRecord(record: object): string {
 	let line = lineCache.get(record);
 	if (line === undefined) {
 		const json = JSON.stringify(record);
-		line = `{"checksum":${calculateChecksum(json)},"record":${json}}`;
+		line = `{"checksum":${calculateChecksum(json)},"record":${escapeNonAscii(json)}}`;
 		lineCache.set(record, line);
 	}
 	return line;
@@ -67,7 +78,7 @@ export function serializeText(
 ): string {
 	const lines = [
 		...records.map(serializeRecord),
-		...unreadableTexts.map((text) => JSON.stringify(text)),
+		...unreadableTexts.map((text) => escapeNonAscii(JSON.stringify(text))),
 	];
 	const firstLine = `{"version":${version},"revision":${revision},"entries":[`;
 	return `${firstLine}\n${lines.join(",\n")}\n${TERMINATOR}`;
