@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -8,6 +8,7 @@ import { Screen, ScreenFooter, screenStyles } from "@/components/ui/Screen";
 import { useBackHandler, useIsScreenVisible } from "@/components/ui/ScreenScope";
 import { Text } from "@/components/ui/Text";
 import { BLACK, WHITE } from "@/domain/colors";
+import { preloadTicketEncoder } from "@/domain/symbols/createSymbol";
 import type { CameraPreviewProps } from "@/services/appServices";
 import { useServices } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
@@ -22,6 +23,9 @@ const ACTIVE_COLORS = { background: WHITE, content: BLACK };
 const CORNER_BRACKETS =
 	"M2 22V12Q2 2 12 2H22M78 2H88Q98 2 98 12V22M98 78V88Q98 98 88 98H78M22 98H12Q2 98 2 88V78";
 
+/** Lets the camera start first. The user is still aiming. */
+const PRELOAD_DELAY_MS = 500;
+
 type ViewfinderProps = Omit<CameraPreviewProps, "isTorchOn"> & { onPhoto(): void; onClose(): void };
 
 export function Viewfinder({ onPhoto, onClose, ...cameraProps }: ViewfinderProps) {
@@ -30,6 +34,10 @@ export function Viewfinder({ onPhoto, onClose, ...cameraProps }: ViewfinderProps
 	const isVisible = useIsScreenVisible();
 	const [isTorchOn, setIsTorchOn] = useState(false);
 	useBackHandler(onClose);
+	useEffect(() => {
+		const timer = setTimeout(preloadTicketEncoder, PRELOAD_DELAY_MS);
+		return () => clearTimeout(timer);
+	}, []);
 	return (
 		<Screen background={{ color: BLACK, isDark: true }}>
 			{isVisible && <CameraPreview isTorchOn={isTorchOn} {...cameraProps} />}
