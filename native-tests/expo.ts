@@ -38,13 +38,25 @@ function runAndroidExport(outputDirectory: string, flags: string[]): string {
 	return path.join(outputDirectory, metadata.fileMetadata.android.bundle);
 }
 
+export function readAndroidBundle(filePath: string): AndroidBundle {
+	return { filePath, sourcePaths: JSON.parse(readFileSync(`${filePath}.map`, "utf8")).sources };
+}
+
 /** Exports the production bundle as JavaScript. */
 export function exportAndroidBundle(): AndroidBundle {
-	const filePath = runAndroidExport("build/android-bundle", ["--no-bytecode"]);
-	return { filePath, sourcePaths: JSON.parse(readFileSync(`${filePath}.map`, "utf8")).sources };
+	return readAndroidBundle(runAndroidExport("build/android-bundle", ["--no-bytecode"]));
 }
 
 /** Exports the production bundle as Hermes bytecode, and returns the file's path. */
 export function exportAndroidBytecode(): string {
 	return runAndroidExport("build/android-bytecode", []);
+}
+
+/** Throws if Hermes rejects the bundle's syntax. It skips optimisation, which takes most of the time. */
+export function compileWithHermes({ filePath }: AndroidBundle): void {
+	// The command that React Native's Gradle plugin runs.
+	const platformDirectory = process.platform === "darwin" ? "osx-bin" : "linux64-bin";
+	const command = `node_modules/hermes-compiler/hermesc/${platformDirectory}/hermesc`;
+	const options = ["-w", "-O0", "-emit-binary", "-out", `${filePath}.hbc`];
+	execFileSync(command, [...options, filePath], { stdio: "pipe" });
 }

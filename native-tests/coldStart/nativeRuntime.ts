@@ -11,7 +11,11 @@ export type PhoneState = {
 	storageFiles: Record<string, Record<string, Buffer>>;
 };
 
-export type NativeView = { name: string; props: Record<string, unknown> | null; children: NativeView[] };
+export type NativeView = {
+	name: string;
+	props: Record<string, unknown> | null;
+	children: NativeView[];
+};
 
 type RuntimeListeners = { onCommit(views: NativeView[]): void; onError(message: string): void };
 
@@ -86,7 +90,10 @@ function createNitroGlobal({ storageFiles }: PhoneState) {
 	// Like MMKV, each read decodes the stored UTF-8 into a new string.
 	const createMMKV = ({ id }: { id: string }) =>
 		createStub({ getString: (key: string) => storageFiles[id]?.[key]?.toString() });
-	return createStub({ version: nitroPackage.version, createHybridObject: () => createStub({ createMMKV }) });
+	return createStub({
+		version: nitroPackage.version,
+		createHybridObject: () => createStub({ createMMKV }),
+	});
 }
 
 function createFabricGlobal({ onCommit }: RuntimeListeners) {
@@ -129,6 +136,8 @@ export function createNativeGlobals(phone: PhoneState, listeners: RuntimeListene
 		},
 		expo: createExpoGlobal(phone),
 		NitroModulesProxy: createNitroGlobal(phone),
+		// Nitro starts Worklets and hides its errors, so without this the count would be too low.
+		__workletsModuleProxy: createStub({}, () => ({})),
 		TextEncoder,
 		atob,
 		btoa,

@@ -19,9 +19,13 @@ export type ColdStart = {
 	modulePaths: string[];
 	/** The minified size of those modules and of Metro's prelude. */
 	byteCount: number;
+	/** How many characters were given to `JSON.parse`. */
+	parsedLength: number;
 	commitCount: number;
 	durationMs: number;
 };
+
+type Commit = { time: number; moduleCount: number; parsedLength: number; views: NativeView[] };
 
 type ModuleFactory = (...parameters: unknown[]) => void;
 type DefineModule = (factory: ModuleFactory, ...parameters: unknown[]) => void;
@@ -83,6 +87,16 @@ function trackModules(context: vm.Context) {
 	return { factories, evaluatedIndexes };
 }
 
+function trackJsonParsing(context: vm.Context): () => number {
+	const { parse } = context.JSON;
+	let parsedLength = 0;
+	context.JSON.parse = (text: string, reviver: unknown) => {
+		parsedLength += text.length;
+		return parse(text, reviver);
+	};
+	return () => parsedLength;
+}
+
 /**
  * Returns a function that starts the bundle in a new JavaScript context, as a widget tap does, and
  * rejects if that logs an error or never shows the code. All runs share one compiled script.
@@ -98,11 +112,17 @@ export function loadColdStart({ filePath, sourcePaths }: AndroidBundle) {
 		const symbolPath = createSymbolPath(card.symbol);
 		const context = vm.createContext(vm.constants.DONT_CONTEXTIFY);
 		const { factories, evaluatedIndexes } = trackModules(context);
+		const getParsedLength = trackJsonParsing(context);
 		const errors: string[] = [];
-		const commits: { time: number; moduleCount: number; views: NativeView[] }[] = [];
+		const commits: Commit[] = [];
 		const globals = createNativeGlobals(createPhoneState(tap, card.id), {
 			onCommit: (views) =>
-				commits.push({ time: performance.now(), moduleCount: evaluatedIndexes.length, views }),
+				commits.push({
+					time: performance.now(),
+					moduleCount: evaluatedIndexes.length,
+					parsedLength: getParsedLength(),
+					views,
+				}),
 			onError: (message) => errors.push(message),
 		});
 		Object.assign(context, globals);
@@ -124,6 +144,7 @@ export function loadColdStart({ filePath, sourcePaths }: AndroidBundle) {
 				(total, index) => total + Buffer.byteLength(String(factories[index])),
 				preludeByteCount,
 			),
+			parsedLength: commit.parsedLength,
 			commitCount: commits.indexOf(commit) + 1,
 			durationMs: commit.time - startTime,
 		};
