@@ -10,14 +10,18 @@ const WIFI_CODE = createCode("QR", "WIFI:S:Corner Cafe;T:WPA;P:flat-white-9;;");
 const BARCODE = createCode("CODE39", "GYM-4471");
 
 /** An odd step visits every byte value. */
-const TICKET_BYTES = Uint8Array.from({ length: 300 }, (_, index) => (index * 167) % 256);
+function createTicket(byteCount: number): ScannedCode {
+	const bytes = Uint8Array.from({ length: byteCount }, (_, index) => (index * 167) % 256);
+	return { format: "AZTEC", bytes, isGs1: false };
+}
 
 /** What the camera, a photo or a PDF shows in each mode. */
 export const CODES_BY_MODE: Record<ScannerMode, ScannedCode[]> = {
 	wifi: [WIFI_CODE],
 	barcode: [BARCODE],
 	saeWifi: [createCode("QR", "WIFI:T:SAE;S:Loft;P:top-floor-7;;")],
-	ticket: [{ format: "AZTEC", bytes: TICKET_BYTES, isGs1: false }],
+	ticket: [createTicket(300)],
+	longTicket: [createTicket(700)],
 	gs1: [createCode("CODE128", "010412345678901810LOT42\x1D217", true)],
 	codabar: [createCode("CODABAR", "21234567890123")],
 	several: [

@@ -12,6 +12,7 @@ export const SCANNER_MODES = [
 	"barcode",
 	"saeWifi",
 	"ticket",
+	"longTicket",
 	"gs1",
 	"codabar",
 	"several",
