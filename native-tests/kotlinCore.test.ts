@@ -62,14 +62,11 @@ function createPromisedJobs(format) {
 		cards.findLast(({ symbol }) => getScannableSizes(symbol, screen).includes(size));
 	return WIDGET_SIZES.flatMap((size) =>
 		DENSITIES.flatMap((density) => {
-			const largestCards = [findLargest(size), findLargest(size, { density, fontScale: 1 })];
-			return [...new Set(largestCards)]
-				.filter((card) => card !== undefined)
-				.flatMap((card) =>
-					[false, true].map((isTransparent) =>
-						createJob(card, getNominalDimensions(size), density, isTransparent),
-					),
-				);
+			const card = findLargest(size, { density, fontScale: 1 });
+			if (!card) return [];
+			return [false, true].map((isTransparent) =>
+				createJob(card, getNominalDimensions(size), density, isTransparent),
+			);
 		}),
 	);
 }

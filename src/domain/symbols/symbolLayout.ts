@@ -11,6 +11,9 @@ const MIN_FRACTIONAL_MODULE_SIZES: Record<SymbolKind, number> = {
 	stacked: 2.5,
 };
 
+/** zxing-wasm misses the start pattern of one Code 93 in three between 2.5 and 2.56. */
+const MIN_FRACTIONAL_CODE_93_SIZE = 2.6;
+
 /** Centres `symbol` in `width` physical pixels, with every module edge on a pixel edge. */
 export function layOutWholePixels(symbol: CodeSymbol, width: number): SymbolLayout | null {
 	const moduleSize = Math.floor(width / getModuleWidth(symbol));
@@ -24,7 +27,11 @@ export function layOutWholePixels(symbol: CodeSymbol, width: number): SymbolLayo
  */
 export function layOutSymbol(symbol: CodeSymbol, width: number): SymbolLayout | null {
 	const moduleSize = width / getModuleWidth(symbol);
-	return moduleSize >= MIN_FRACTIONAL_MODULE_SIZES[symbol.kind]
+	const minFractionalSize =
+		symbol.format === "CODE93"
+			? MIN_FRACTIONAL_CODE_93_SIZE
+			: MIN_FRACTIONAL_MODULE_SIZES[symbol.kind];
+	return moduleSize >= minFractionalSize
 		? { moduleSize, offset: symbol.quietZoneX * moduleSize }
 		: layOutWholePixels(symbol, width);
 }

@@ -1,6 +1,5 @@
 import { FORMATS } from "../symbols/formats";
-import { type CodeSymbol, getModuleHeight, getModuleWidth } from "../symbols/symbol";
-import { layOutSymbol } from "../symbols/symbolLayout";
+import type { CodeSymbol } from "../symbols/symbol";
 import { layOutCode, type ScreenMetrics, type WidgetDimensions } from "./widgetLayout";
 
 export type { ScreenMetrics, WidgetDimensions };
@@ -17,15 +16,6 @@ const NOMINAL_DIMENSIONS: Record<WidgetSize, WidgetDimensions> = {
 	"4x1": { width: 276, height: 102 },
 	"3x3": { width: 203, height: 337 },
 };
-
-/**
- * Of the densities from 1.5 to 3.5, this one needs the most space. It is the lowest at which a bar
- * of 2 whole pixels is narrower than 1.3 dp, so bars must reach the fractional size of 2.5 px.
- */
-const WORST_SCREEN: ScreenMetrics = { density: 2 / 1.3 + 1e-9, fontScale: 1 };
-
-/** The most pixels that rounding the cell, the label and two margins takes from a symbol's edge. */
-const MAX_ROUNDING_LOSS = 4;
 
 export function getNominalDimensions(size: WidgetSize): WidgetDimensions {
 	return NOMINAL_DIMENSIONS[size];
@@ -47,38 +37,18 @@ function getModuleSize(symbol: CodeSymbol, dimensions: WidgetDimensions, screen:
 	return Math.min(...moduleSizes);
 }
 
-/** In dp: a size that the modules reach, if it is scannable, at every density from 1.5 to 3.5. */
-function getWorstModuleSize(symbol: CodeSymbol, dimensions: WidgetDimensions): number {
-	const { density } = WORST_SCREEN;
-	if (symbol.kind === "linear") {
-		const width = dimensions.width - MAX_ROUNDING_LOSS / density;
-		return getModuleSize(symbol, { ...dimensions, width }, WORST_SCREEN) / density;
-	}
-	// Either the width or the height limits these symbols, so the loss applies to the shorter edge.
-	const moduleSize = getModuleSize(symbol, dimensions, WORST_SCREEN);
-	const moduleWidth = getModuleWidth(symbol);
-	const loss = MAX_ROUNDING_LOSS / Math.min(moduleWidth, getModuleHeight(symbol));
-	const layout = layOutSymbol(symbol, (moduleSize - loss) * moduleWidth);
-	return (layout?.moduleSize ?? 0) / density;
-}
-
-/**
- * Whether a camera reads `symbol` from a widget of `dimensions`, opaque or transparent. Without
- * `screen`, true means at every density from 1.5 to 3.5, at the default font size.
- */
+/** Whether a camera reads `symbol` from a widget of `dimensions`, opaque or transparent. */
 export function isScannableAt(
 	symbol: CodeSymbol,
 	dimensions: WidgetDimensions,
-	screen?: ScreenMetrics,
+	screen: ScreenMetrics,
 ): boolean {
-	const moduleSize = screen
-		? getModuleSize(symbol, dimensions, screen) / screen.density
-		: getWorstModuleSize(symbol, dimensions);
+	const moduleSize = getModuleSize(symbol, dimensions, screen) / screen.density;
 	return moduleSize >= FORMATS[symbol.format].minModuleSize;
 }
 
 /** The offered sizes at which a camera reads `symbol` from the home screen, smallest first. */
-export function getScannableSizes(symbol: CodeSymbol, screen?: ScreenMetrics): WidgetSize[] {
+export function getScannableSizes(symbol: CodeSymbol, screen: ScreenMetrics): WidgetSize[] {
 	return listWidgetSizes(symbol).filter((size) =>
 		isScannableAt(symbol, getNominalDimensions(size), screen),
 	);
