@@ -9,7 +9,7 @@ import {
 	type TextStyle,
 } from "react-native";
 
-type Render = (props: TextProps, ref: unknown) => ReactNode;
+type Render = (props: TextProps & { value?: string }, ref: unknown) => ReactNode;
 
 function scaleStyle(style: TextStyle, scale: number): TextStyle {
 	const { fontSize, lineHeight } = style;
@@ -23,7 +23,10 @@ function wrapRender(component: unknown, fontScale: number, isRightToLeft: boolea
 		const { allowFontScaling = true, maxFontSizeMultiplier } = props;
 		const style = StyleSheet.flatten(props.style) ?? {};
 		const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? fontScale) : 1;
-		const isMirrored = isRightToLeft && component === Text && style.textAlign === "left";
+		// An input aligns its text by the text's own script, and its placeholder with the layout.
+		const isAlignedWithLayout =
+			component === Text ? style.textAlign === "left" : props.value === "";
+		const isMirrored = isRightToLeft && isAlignedWithLayout;
 		const overrides = [scaleStyle(style, scale), isMirrored && { textAlign: "right" as const }];
 		return render({ ...props, style: [props.style, overrides] }, ref);
 	};

@@ -102,7 +102,7 @@ it.each([
 				{ label: "Seat", value: "14C" },
 			],
 		},
-		"14C",
+		"Seat 14C",
 	],
 	["binary content by its format", binaryTicket, "Aztec"],
 ])("summarises %s", (_title, card, expectedSummary) => {

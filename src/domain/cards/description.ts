@@ -11,6 +11,8 @@ import { isSecretLabel, maskWifiPassword, removePasswords } from "./secrets";
 /** A longer value is a ticket's data, which nobody reads out. */
 const MAX_NUMBER_LENGTH = 40;
 
+/** About as many characters as fit beside a tile's thumbnail. */
+const MAX_SUMMARY_LENGTH = 13;
 const SUMMARY_DIGIT_COUNT = 4;
 
 export type DescribedCard = CardContent & Partial<CardAttributes>;
@@ -55,10 +57,17 @@ export function describeContent(card: DescribedCard): string {
 	return getFirstLine(replaceControlCharacters(summary)) || FORMATS[getContentFormat(card)].label;
 }
 
+/** The first detail that is not a secret, with its label if a tile has space for both. */
+function summarizeDetails({ details }: DescribedCard): string | undefined {
+	const detail = details?.find(({ label }) => !isSecretLabel(label));
+	const labelledValue = `${detail?.label} ${detail?.value}`.trim();
+	return detail && labelledValue.length <= MAX_SUMMARY_LENGTH ? labelledValue : detail?.value;
+}
+
 /** One short line without passwords, for a tile. A number is reduced to its last digits. */
 export function summarizeCard(card: DescribedCard): string {
 	if (getCardIcon(card) === "ticket") {
-		const hint = card.note ?? card.details?.find(({ label }) => !isSecretLabel(label))?.value;
+		const hint = card.note ?? summarizeDetails(card);
 		if (hint) return getFirstLine(removePasswords(hint));
 	}
 	const number = card.printedNumber ?? getBarcodeNumber(card);

@@ -10,8 +10,9 @@ import { useIsPro } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
 import { useColors } from "@/theme/ThemeContext";
 
-/** In dp at the default font scale. Below it, Upgrade is an icon. */
+// In dp at the default font scale. Upgrade is an icon, then a label, then both.
 const MIN_LABELLED_WIDTH = 360;
+const MIN_FULL_WIDTH = 390;
 
 type ListHeaderProps = {
 	cardCount: number;
@@ -33,7 +34,12 @@ export function ListHeader({ cardCount, onReorder, onUpgrade, onSettings }: List
 	} as const;
 	const upgradeButton =
 		width / fontScale >= MIN_LABELLED_WIDTH ? (
-			<Button {...upgradeProps} variant="plain" style={styles.upgrade} />
+			<Button
+				{...upgradeProps}
+				icon={width / fontScale >= MIN_FULL_WIDTH ? "pro" : undefined}
+				variant="plain"
+				style={styles.upgrade}
+			/>
 		) : (
 			<IconButton {...upgradeProps} />
 		);
