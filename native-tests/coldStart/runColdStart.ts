@@ -128,6 +128,8 @@ export function loadColdStart({ filePath, sourcePaths }: AndroidBundle) {
 		Object.assign(context, globals);
 		for (const name of ABSENT_INTL_NAMES) delete context.Intl[name];
 
+		// Under --expose-gc, the garbage of the preparation above is not charged to the start.
+		globalThis.gc?.();
 		const startTime = performance.now();
 		script.runInContext(context);
 		if (errors.length === 0) context.RN$AppRegistry.runApplication("main", ROOT_PARAMETERS);

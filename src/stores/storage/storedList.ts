@@ -36,6 +36,11 @@ export type StoredList<Item> = {
 
 type Contents<Item> = Pick<Copy<Item>, "revision" | "records" | "unreadableTexts">;
 
+/** Not through a Set, which would hash megabytes of text at every start. */
+function removeDuplicateTexts(texts: (string | undefined)[]): (string | undefined)[] {
+	return texts.filter((text, index) => texts.indexOf(text) === index);
+}
+
 /** The records under one key. Data that cannot be read is preserved until it is resolved. */
 export function createStoredList<Item extends object>(
 	source: KeySource,
@@ -43,7 +48,7 @@ export function createStoredList<Item extends object>(
 ): StoredList<Item> {
 	const version = getCurrentVersion(format.migrations);
 	/** The distinct texts of the files. They are released once `contents` is set. */
-	let texts = [...new Set(source.readTexts())];
+	let texts = removeDuplicateTexts(source.readTexts());
 	let contents: Contents<Item> | undefined;
 	const foundRecords = new Map<string, Item | undefined>();
 
