@@ -14,8 +14,3 @@ export function createSymbol(code: Code): SymbolResult {
 	const matrix = { rowCount: rows.length, columnCount, runs: encodeRuns(rows) };
 	return { isTooLong: false, symbol: addGeometry(code.format, matrix) };
 }
-
-/** Evaluates bwip-js, the largest encoder, so that the first ticket does not wait for that. */
-export function preloadTicketEncoder(): void {
-	createSymbol({ format: "AZTEC", bytes: Uint8Array.of(0), isGs1: false });
-}

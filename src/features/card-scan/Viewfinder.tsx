@@ -8,7 +8,7 @@ import { Screen, ScreenFooter, screenStyles } from "@/components/ui/Screen";
 import { useBackHandler, useIsScreenVisible } from "@/components/ui/ScreenScope";
 import { Text } from "@/components/ui/Text";
 import { BLACK, WHITE } from "@/domain/colors";
-import { preloadTicketEncoder } from "@/domain/symbols/createSymbol";
+import { preloadScanModules } from "@/domain/scanning/preload";
 import type { CameraPreviewProps } from "@/services/appServices";
 import { useServices } from "@/stores/AppContext";
 import { SIZES } from "@/theme/metrics";
@@ -35,7 +35,7 @@ export function Viewfinder({ onPhoto, onClose, ...cameraProps }: ViewfinderProps
 	const [isTorchOn, setIsTorchOn] = useState(false);
 	useBackHandler(onClose);
 	useEffect(() => {
-		const timer = setTimeout(preloadTicketEncoder, PRELOAD_DELAY_MS);
+		const timer = setTimeout(preloadScanModules, PRELOAD_DELAY_MS);
 		return () => clearTimeout(timer);
 	}, []);
 	return (
