@@ -1,4 +1,5 @@
 // The browser's entry. The camera libraries cannot be bundled for it, so Android has its own.
+import { dir } from "i18next";
 import { createMMKV } from "react-native-mmkv";
 import { registerRoots } from "@/app/registerRoots";
 import { selectLanguage } from "@/i18n/createI18n";
@@ -24,7 +25,7 @@ const phone = createFakePhone(devStore, {
 	createUuid: deviceSystem.createUuid,
 });
 
-const isRightToLeft = selectLanguage(deviceSystem.getLanguageCodes()) === "ar";
+const isRightToLeft = dir(selectLanguage(deviceSystem.getLanguageCodes())) === "rtl";
 simulateTextSettings(devStore.getState().fontScale, isRightToLeft);
 measureFrameOnResize();
 
