@@ -57,6 +57,12 @@ it("refuses Aztec text that the encoder would write as one overlong binary run",
 	expect([exceedsCapacity(code), createSymbol(code).isTooLong]).toEqual([false, true]);
 });
 
+it("refuses Aztec data that bit stuffing takes above the capacity", () => {
+	const code = createScannedCode("AZTEC", new Uint8Array(2078));
+
+	expect(createSymbol(code).isTooLong).toBe(true);
+});
+
 it("falls back to byte mode when a QR code's compact segments do not fit", () => {
 	const code = createScannedCode("QR", "a1234".repeat(466).concat("a"));
 

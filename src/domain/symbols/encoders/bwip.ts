@@ -3,8 +3,12 @@ import bwip from "bwip-js/browser";
 import { decodeLatin1 } from "../../bytes";
 import { type Code, GS1_SEPARATOR } from "../code";
 
-/** bwip-js has no error types. Its messages start with the name of the failed check. */
-const CAPACITY_ERROR = /NoValidSymbol|TooLong|TooLarge|TooMuchData|insufficientCapacity/i;
+/**
+ * bwip-js has no error types. Its messages start with the name of the failed check, except when
+ * Aztec's bit stuffing overflows the chosen symbol and leaves a negative number of check words.
+ */
+const CAPACITY_ERROR =
+	/NoValidSymbol|TooLong|TooLarge|TooMuchData|insufficientCapacity|invalid array length/i;
 
 /** With `parsefnc`, "^FNC1" is the function character and "^^" is a caret. */
 function markFunctionCharacters(text: string, encoderName: string): string {
