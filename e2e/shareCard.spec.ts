@@ -11,6 +11,31 @@ const wifiCard = createTestCard(SAMPLE_CONTENTS.wifi, {
 	...COLOR_PRESETS.green,
 });
 
+const name = "Neighbourhood Swimming Pool Season Pass!";
+const longText = "The gate code changes on Mondays. ".repeat(30).slice(0, 1000);
+const contact = {
+	fullName: "Alexandra Montgomery-Featherstonehaugh",
+	org: "Example Studio for Architecture and Urban Planning Limited",
+	title: "Senior Vice President, International Partnerships",
+	phone: "+12025550142",
+	secondPhone: "+12025550143",
+	email: "alexandra.montgomery-featherstonehaugh@example.com",
+	address: "Unit 14, The Old Biscuit Factory, 100 Example Road, London SE16 4DG",
+	url: "https://example.com/people/alexandra-montgomery-featherstonehaugh",
+};
+const details = Array.from({ length: 25 }, (_, index) => ({ label: `Leg ${index}`, value: name }));
+
+const LONG_CARDS = {
+	"a long name": createTestCard(SAMPLE_CONTENTS.url, { name }),
+	"a long text": createTestCard({ type: "text", payload: { text: longText } }, { name }),
+	"a Japanese text": createTestCard(
+		{ type: "text", payload: { text: "茶".repeat(700) } },
+		{ name: "茶".repeat(40) },
+	),
+	"a full contact": createTestCard({ type: "contact", payload: contact }, { name }),
+	"a pass with many details": createTestCard(SAMPLE_CONTENTS.pdf417, { name, details }),
+};
+
 async function shareImage(app) {
 	await app.tapButtons("Share");
 	const image = app.page.getByRole("dialog", { name: "Share sheet" }).locator("img");
@@ -90,6 +115,29 @@ test.describe("a printed sign", () => {
 			await app.expectExactCode(page.locator("iframe"), getCode(card));
 		});
 	}
+
+	for (const [title, card] of Object.entries(LONG_CARDS)) {
+		test(`of ${title} fits one A4 and one Letter page`, async ({ app, page }) => {
+			await app.openViewer(card);
+			await app.tapButtons("More", "Print");
+
+			await page.setContent(await page.locator("iframe").getAttribute("srcdoc"));
+
+			for (const format of ["A4", "Letter"]) {
+				const pdf = (await page.pdf({ format })).toString("latin1");
+				expect(pdf.match(/\/Type\s*\/Page\b/g), format).toHaveLength(1);
+			}
+		});
+	}
+
+	test("is black on white whatever the card's colours", async ({ app }) => {
+		await app.openViewer(wifiCard);
+
+		await app.tapButtons("More", "Print", "Print");
+
+		const image = PNG.sync.read(await getSign(app).locator(".code").screenshot());
+		expect(readPixel(image, 4, 4)).toBe("#FFFFFF");
+	});
 
 	test("leaves the password out by default", async ({ app }) => {
 		await app.openViewer(wifiCard);
