@@ -1,6 +1,6 @@
 import type { ConfigurationProps } from "@modules/code-widget";
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import type { CardType } from "@/domain/cards/cardSchema";
 import { CardEditorScreen } from "@/features/card-editor/CardEditorScreen";
@@ -15,9 +15,12 @@ import type { AppRuntime } from "./runtime";
 type Step =
 	| { name: "cardChoice" | "cardType" }
 	| { name: "cardEditor"; type: CardType }
-	| { name: "upgrade"; reason: UpgradeReason };
+	/** `next` replaces the step after a purchase. */
+	| { name: "upgrade"; reason: UpgradeReason; next?: Step };
 
 const CARD_CHOICE: Step = { name: "cardChoice" };
+const CARD_TYPE: Step = { name: "cardType" };
+const CARD_UPGRADE: Step = { name: "upgrade", reason: "cardLimit", next: CARD_TYPE };
 const WIDGET_UPGRADE: Step = { name: "upgrade", reason: "widgetLimit" };
 
 /** A plain stack of steps: a second NavigationContainer would take Back presses from the first. */
@@ -35,7 +38,12 @@ function ConfigurationFlow({ widgetId, sessionId, size, width, height }: Configu
 		isOverLimit && !substitute ? [CARD_CHOICE, WIDGET_UPGRADE] : [CARD_CHOICE],
 	);
 
-	const pushStep = (step: Step) => setSteps([...steps, step]);
+	function pushStep(step: Step) {
+		// A hidden step's field would keep the keyboard open.
+		Keyboard.dismiss();
+		setSteps([...steps, step]);
+	}
+
 	const popStep = () => setSteps(steps.slice(0, -1));
 	const finishConfiguration = (isConfirmed: boolean) =>
 		widgetHost.finishConfiguration(sessionId, isConfirmed);
@@ -45,7 +53,9 @@ function ConfigurationFlow({ widgetId, sessionId, size, width, height }: Configu
 	useEffect(() => {
 		if (!isUpgraded) return;
 		announcements.getState().announce("purchased");
-		setSteps((current) => current.slice(0, -1));
+		setSteps((current) =>
+			current.flatMap((step) => (step.name === "upgrade" ? (step.next ?? []) : step)),
+		);
 	}, [isUpgraded, announcements]);
 
 	function renderStep(step: Step) {
@@ -58,11 +68,7 @@ function ConfigurationFlow({ widgetId, sessionId, size, width, height }: Configu
 						size={substitute?.size ?? size}
 						dimensions={!substitute && width > 0 && height > 0 ? { width, height } : undefined}
 						isSubstitute={substitute !== undefined}
-						onCreateCard={() =>
-							pushStep(
-								canCreateCard ? { name: "cardType" } : { name: "upgrade", reason: "cardLimit" },
-							)
-						}
+						onCreateCard={() => pushStep(canCreateCard ? CARD_TYPE : CARD_UPGRADE)}
 						onUpgrade={() => pushStep(WIDGET_UPGRADE)}
 						// Filling the other widget cancels the placement of this one.
 						onFinish={(isConfirmed) => finishConfiguration(isConfirmed && !substitute)}

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, Animated, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Animated, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BOX_SHADOWS, CORNER_RADIUS, SIZES } from "@/theme/metrics";
 import { STATE_DURATION_MS } from "@/theme/motion";
@@ -40,6 +40,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 	const [toast, setToast] = useState<{ message: string } | null>(null);
 
 	const showToast = useCallback((message: string) => {
+		// The window is not resized for the keyboard, which would cover the toast.
+		Keyboard.dismiss();
 		AccessibilityInfo.announceForAccessibility(message);
 		setToast({ message });
 	}, []);

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 import { SelectableCardRow } from "@/components/cards/CardRow";
 import { PanelItem } from "@/components/ui/Panel";
 import { screenStyles } from "@/components/ui/Screen";
@@ -28,6 +28,12 @@ export function CardChooser({ selectedCardId, onSelect, header }: CardChooserPro
 		return searchCards([...firstCards, ...cards.filter(({ id }) => id !== firstCardId)], query);
 	}, [cards, firstCardId, query]);
 
+	function selectCard(cardId: string) {
+		// After a search, the keyboard covers the button that confirms the choice.
+		Keyboard.dismiss();
+		onSelect(cardId);
+	}
+
 	return (
 		<>
 			{cards.length >= MIN_SEARCH_CARD_COUNT && (
@@ -43,7 +49,7 @@ export function CardChooser({ selectedCardId, onSelect, header }: CardChooserPro
 							card={item}
 							role="radio"
 							isSelected={item.id === selectedCardId}
-							onPress={() => onSelect(item.id)}
+							onPress={() => selectCard(item.id)}
 						/>
 					</PanelItem>
 				)}

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { ConfigurationRoot } from "@/app/ConfigurationRoot";
 import { createAppRuntime } from "@/app/runtime";
 import { createTestBinding, createTestCards } from "@/test/fixtures";
@@ -19,6 +20,8 @@ async function openConfiguration(data, dimensions = {}) {
 	await advanceTime(0);
 	return { ...phone, ...runtime };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
 	[6, false],
@@ -64,4 +67,28 @@ it("stays open and says so when the home screen cannot be updated", async () => 
 
 	expect(screen.getByText(/so nothing was changed/)).toBeOnTheScreen();
 	expect(app.devStore.getState().foreground).toBe("configuration");
+});
+
+it.each([
+	["radio", "Card 2"],
+	["button", "New card"],
+])("closes the search's keyboard for the %s %s", async (role, name) => {
+	await openConfiguration({ cards: createTestCards(7) });
+	typeText("Search cards", "2");
+	const dismiss = jest.spyOn(Keyboard, "dismiss");
+
+	fireEvent.press(screen.getByRole(role, { name }));
+
+	expect(dismiss).toHaveBeenCalled();
+});
+
+it("continues to the type picker after a purchase at the card limit", async () => {
+	await openConfiguration({ cards: createTestCards(3), isPro: false });
+	await pressButtons("New card");
+	await advanceTime(1000);
+
+	await pressButtons("Buy for $2.99");
+	await advanceTime(1000);
+
+	expect(screen.getByRole("button", { name: "WiFi" })).toBeOnTheScreen();
 });
