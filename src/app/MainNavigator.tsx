@@ -19,6 +19,9 @@ import { ROUTES } from "./routes";
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** These hold no input, so a launch replaces the one that an earlier launch left on top. */
+const REPLACEABLE_ROUTE_NAMES: RouteName[] = ["cardViewer", "scan", "upgrade"];
+
 function RouteScope({ children }: { children: ReactNode }) {
 	return (
 		<ActivityScope sessionId={null} isOnTop={useIsFocused()}>
@@ -47,8 +50,7 @@ export function MainNavigator({ initialRoutes }: { initialRoutes: Route[] }) {
 			launches.subscribe(({ name, params }) => {
 				// Push above the existing stack, so that an open editor keeps its input.
 				const isRepeated =
-					(name === "cardViewer" || name === "scan") &&
-					navigationRef.getCurrentRoute()?.name === name;
+					REPLACEABLE_ROUTE_NAMES.includes(name) && navigationRef.getCurrentRoute()?.name === name;
 				navigationRef.dispatch(
 					(isRepeated ? StackActions.replace : StackActions.push)(name, params),
 				);

@@ -129,6 +129,18 @@ describe("a widget tap", () => {
 		expect(screen.getAllByText("Edit URL", { includeHiddenElements: true })).toHaveLength(1);
 	});
 
+	it("that started the app no longer closes to the launcher after Home and an edit", async () => {
+		const phone = createTestPhone(twoWidgets);
+		phone.launcher.tapShortcut({ kind: "card", cardId: "card-1" });
+		await renderPhone(phone);
+		await setForeground(phone, "launcher");
+		await setForeground(phone, "app");
+
+		await pressButtons("Edit", "Back", "Close");
+
+		expect(phone.devStore.getState().foreground).toBe("app");
+	});
+
 	it("opens the list with a message for an unknown card", async () => {
 		const phone = createTestPhone({ cards });
 		jest
@@ -150,6 +162,35 @@ describe("a share", () => {
 		await renderPhone(phone);
 
 		expect(screen.getByLabelText("Web address").props.value).toBe("https://example.com/menu");
+	});
+
+	it("is saved into the list, and not behind the viewer of an earlier widget tap", async () => {
+		const app = await renderApp(twoWidgets);
+		await tapWidget(app, 1);
+		await runAndSettle(() => app.shareText("https://example.org/menu"));
+
+		await pressButtons("Save");
+
+		expect(getButton("example.org")).toBeOnTheScreen();
+	});
+
+	it("of a code that is already saved shows that card", async () => {
+		const app = await renderApp({ cards });
+
+		await runAndSettle(() => app.shareText("https://example.com/2"));
+
+		expect(getButton("Code for Card 2")).toBeOnTheScreen();
+		expect(screen.getByText("This card is already on this phone")).toBeOnTheScreen();
+	});
+
+	it("replaces the Upgrade screen of an earlier one", async () => {
+		const app = await renderApp({ cards: createTestCards(3) });
+		await runAndSettle(() => app.shareText("https://example.org/a"));
+		await runAndSettle(() => app.shareText("https://example.org/b"));
+
+		await pressButtons("Close");
+
+		expect(screen.getByText("Cards")).toBeOnTheScreen();
 	});
 
 	it("is not opened again when the app returns to the foreground", async () => {

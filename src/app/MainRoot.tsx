@@ -31,13 +31,12 @@ function MainContent() {
 	}, [launches, hasNavigator]);
 
 	if (hasNavigator) return <MainNavigator initialRoutes={content.routes} />;
-	const params = content.viewerParams;
 	return (
 		<ActivityScope sessionId={null} isOnTop>
 			<ViewerHost
-				key={params.launchId}
-				{...params}
-				onOpen={(route) => setContent({ routes: [{ name: "cardViewer", params }, route] })}
+				key={content.viewerParams.launchId}
+				{...content.viewerParams}
+				onOpen={(route, params) => setContent({ routes: [{ name: "cardViewer", params }, route] })}
 				onClose={() => setContent(createContent(null))}
 			/>
 		</ActivityScope>

@@ -3,7 +3,11 @@ import { CardViewerScreen } from "@/features/card-viewer/CardViewerScreen";
 import { useServices, useStores } from "@/stores/AppContext";
 import { getWidgetRoute, type Route, type RouteParams } from "./navigation";
 
-type ViewerHostProps = RouteParams["cardViewer"] & { onOpen(route: Route): void; onClose(): void };
+type ViewerHostProps = RouteParams["cardViewer"] & {
+	/** `viewerParams` would mount this viewer again with the same effect of Close. */
+	onOpen(route: Route, viewerParams: RouteParams["cardViewer"]): void;
+	onClose(): void;
+};
 
 /** True until the user leaves the app. Whoever comes back to it expects Close to stay in it. */
 function useIsUninterrupted(): boolean {
@@ -26,6 +30,9 @@ export function ViewerHost({ cardId, launchId, onOpen, onClose }: ViewerHostProp
 	const { widgetHost } = useServices();
 	const returnsToLauncher = useIsUninterrupted() && launchId !== undefined;
 
+	const openRoute = (route: Route) =>
+		onOpen(route, { cardId, launchId: returnsToLauncher ? launchId : undefined });
+
 	async function closeViewer() {
 		// Leave first, so that the screen below is never seen. Without an Activity there is nothing to leave.
 		if (returnsToLauncher) await widgetHost.moveTaskToBack().catch(() => {});
@@ -36,8 +43,8 @@ export function ViewerHost({ cardId, launchId, onOpen, onClose }: ViewerHostProp
 		<CardViewerScreen
 			cardId={cardId}
 			onClose={closeViewer}
-			onEdit={() => onOpen({ name: "cardEditor", params: { cardId } })}
-			onAddWidget={() => onOpen(getWidgetRoute(stores, cardId))}
+			onEdit={() => openRoute({ name: "cardEditor", params: { cardId } })}
+			onAddWidget={() => openRoute(getWidgetRoute(stores, cardId))}
 		/>
 	);
 }

@@ -1,5 +1,6 @@
 import type { LaunchRequest } from "@modules/code-widget";
 import { createContext, useContext } from "react";
+import { getCodeKey } from "@/domain/cards/content";
 import { interpretSharedText } from "@/domain/scanning/sharedText";
 import type { AppServices, IncomingFile, IncomingShare, Unsubscribe } from "@/services/appServices";
 import type { AppStores } from "@/stores/appStores";
@@ -34,13 +35,18 @@ export function createLaunches(services: AppServices, stores: AppStores) {
 		return null;
 	}
 
+	function createTextRoute(text: string): Route {
+		const seed = interpretSharedText(text);
+		const codeKey = getCodeKey(seed);
+		const existingCard = stores.cards.getState().cards.find((card) => getCodeKey(card) === codeKey);
+		if (!existingCard)
+			return requireCardSlot(stores, { name: "cardEditor", params: { seed, origin: "import" } });
+		stores.announcements.getState().announce("cardExists");
+		return { name: "cardViewer", params: { cardId: existingCard.id } };
+	}
+
 	function createShareRoute(share: IncomingShare): Route {
-		if (share.kind === "text") {
-			return requireCardSlot(stores, {
-				name: "cardEditor",
-				params: { seed: interpretSharedText(share.text), origin: "import" },
-			});
-		}
+		if (share.kind === "text") return createTextRoute(share.text);
 		openSharedFile = share.open;
 		return { name: "fileImport", params: { isShared: true } };
 	}

@@ -35,9 +35,6 @@ export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RoutePar
 
 type Navigation = RouteProps<RouteName>["navigation"];
 
-/** The routes that only lead to a new card, and close with the screen that saves it. */
-const CREATION_ROUTE_NAMES: RouteName[] = ["cardType", "scan", "fileImport", "settings"];
-
 /** Returns `route`, or Upgrade and then `route` if the plan allows no further card. */
 export function requireCardSlot({ cards, entitlement }: AppStores, route: Route): Route {
 	const { isPro } = entitlement.getState().entitlement;
@@ -68,12 +65,14 @@ export function popRoutes(
 	else navigation.reset({ routes: [{ name: "cardList" }] });
 }
 
-/** Removes the top route and those that led to it. An editor that was open before them stays. */
+/** Returns to the list, which shows the new card, or to an editor that a share interrupted. */
 export function closeCreationFlow(
 	navigation: Pick<Navigation, "getState" | "pop" | "reset">,
 ): void {
 	const lowerRoutes = navigation.getState().routes.slice(0, -1).reverse();
-	const flowLength = lowerRoutes.findIndex(({ name }) => !CREATION_ROUTE_NAMES.includes(name));
+	const flowLength = lowerRoutes.findIndex(
+		({ name }) => name === "cardList" || name === "cardEditor",
+	);
 	popRoutes(navigation, 1 + (flowLength < 0 ? lowerRoutes.length : flowLength));
 }
 

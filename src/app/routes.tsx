@@ -42,6 +42,10 @@ function openRoute(navigation: Navigation, route: Route): void {
 	else navigation.dispatch(CommonActions.navigate(route.name, route.params));
 }
 
+function isOpenedBy(navigation: Navigation, name: RouteName): boolean {
+	return navigation.getState().routes.at(-2)?.name === name;
+}
+
 function CardListRoute({ navigation }: RouteProps<"cardList">) {
 	const stores = useStores();
 	const openCard = useCallback(
@@ -94,17 +98,18 @@ function CardTypeRoute({ navigation }: RouteProps<"cardType">) {
 }
 
 function CardEditorRoute({ navigation, route }: RouteProps<"cardEditor">) {
-	const isOpenedBy = (name: RouteName) => navigation.getState().routes.at(-2)?.name === name;
 	return (
 		<CardEditorScreen
 			target={route.params}
 			onClose={navigation.goBack}
-			onSaved={() => closeCreationFlow(navigation)}
+			onSaved={() => (route.params.cardId ? navigation.goBack() : closeCreationFlow(navigation))}
 			// A choice among several codes is still open, and has the next one.
 			onScanAnother={() =>
-				isOpenedBy("scan") ? navigation.goBack() : navigation.replace("scan", { source: "camera" })
+				isOpenedBy(navigation, "scan")
+					? navigation.goBack()
+					: navigation.replace("scan", { source: "camera" })
 			}
-			onDeleted={() => popRoutes(navigation, isOpenedBy("cardViewer") ? 2 : 1)}
+			onDeleted={() => popRoutes(navigation, isOpenedBy(navigation, "cardViewer") ? 2 : 1)}
 			onLimitReached={() => navigation.navigate("upgrade", { reason: "cardLimit" })}
 		/>
 	);
@@ -120,6 +125,10 @@ function ScanRoute({ navigation, route }: RouteProps<"scan">) {
 					dispatchToRoute(navigation, route.key, StackActions.replace("cardEditor", target));
 				else if (navigation.isFocused()) navigation.navigate("cardEditor", target);
 			}}
+			// The shortcut opens the scanner without the type picker.
+			onTypeInstead={() =>
+				isOpenedBy(navigation, "cardType") ? navigation.goBack() : navigation.replace("cardType")
+			}
 			onClose={() => dispatchToRoute(navigation, route.key, StackActions.pop())}
 		/>
 	);

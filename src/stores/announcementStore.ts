@@ -7,6 +7,7 @@ export type Announcement =
 	| "purchaseFailed"
 	| "widgetsOutdated"
 	| "cardMissing"
+	| "cardExists"
 	| "pinNotSaved";
 
 export const PURCHASE_ANNOUNCEMENTS: Record<PurchaseResult, Announcement> = {

@@ -6,6 +6,7 @@ import { FormPage } from "@/components/ui/FormPage";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useToast } from "@/components/ui/Toast";
 import { useWriteFeedback } from "@/components/useWriteFeedback";
 import { useHaptics, useRemainingCardCount, useStores } from "@/stores/AppContext";
 import { EditorFooter, type SaveFailure } from "./EditorFooter";
@@ -31,6 +32,7 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 	const { t } = useTranslation();
 	const { cards, drafts } = useStores();
 	const playHaptic = useHaptics();
+	const showToast = useToast();
 	const reportWrite = useWriteFeedback();
 	const { cardId, savedCard, baseline, initialInput, hasDraft } = useEditorSession(target);
 	const form = useCardForm(baseline, initialInput, savedCard);
@@ -68,6 +70,8 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 		if (result === "limitReached") return onLimitReached();
 		if (result !== "saved") return setFailure(result);
 		playHaptic("confirm");
+		// The next screen can be the scanner or another editor, which do not show the new card.
+		if (target.origin) showToast(t("import.imported", { count: 1 }));
 		exitOnce(onExit);
 	}
 
@@ -130,6 +134,8 @@ export function CardEditorScreen(props: CardEditorScreenProps) {
 						/>
 					)}
 					<EditorForm
+						// The saved values can hold a scanned code, whose fields are locked again.
+						key={String(isDraftRestored)}
 						form={form}
 						isNew={!savedCard}
 						onOpenColors={() => showSubpage("colors")}

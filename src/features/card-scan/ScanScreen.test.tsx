@@ -29,3 +29,21 @@ it("accepts a linear code on its third identical read", async () => {
 
 	expect(screen.getByText("GYM-4471")).toBeOnTheScreen();
 });
+
+it("leads from the shortcut's Type it instead to the type picker", async () => {
+	const app = await renderApp({ dev: { scannerMode: "denied" } });
+	await runAndSettle(() => app.launcher.tapShortcut({ kind: "scan" }));
+
+	await pressButtons("Type it instead");
+
+	expect(screen.getByText("Or make one")).toBeOnTheScreen();
+});
+
+it("confirms a card that is saved before another scan", async () => {
+	await renderApp({ dev: { scannerMode: "wifi" } });
+	await pressButtons("Create", "From a photo");
+
+	await pressButtons("Save and scan another");
+
+	expect(screen.getByText("1 card added")).toBeOnTheScreen();
+});

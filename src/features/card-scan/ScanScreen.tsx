@@ -15,7 +15,10 @@ const PROBLEM_ICONS: Partial<Record<ScanProblem, IconName>> = {
 	noCode: "noResults",
 };
 
-export function ScanScreen(props: ScanFlowOptions) {
+export function ScanScreen({
+	onTypeInstead,
+	...props
+}: ScanFlowOptions & { onTypeInstead(): void }) {
 	const { t } = useTranslation();
 	const { system } = useServices();
 	const { state, showProblem, selectCode, handleFrame, openCamera, openPhoto } = useScanFlow(props);
@@ -54,7 +57,7 @@ export function ScanScreen(props: ScanFlowOptions) {
 							variant="secondary"
 							onPress={openPhoto}
 						/>
-						<Button label={t("scan.typeInstead")} variant="plain" onPress={props.onClose} />
+						<Button label={t("scan.typeInstead")} variant="plain" onPress={onTypeInstead} />
 					</StatusMessage>
 				)}
 			</ScreenBody>

@@ -40,6 +40,7 @@ export const de: Locale = {
 			"Deine Widgets wurden nicht aktualisiert. Sie zeigen vielleicht einen älteren Code.",
 		pinNotSaved: "Das Widget hat noch keine Karte. Tippe darauf, um eine auszuwählen.",
 		cardMissing: "Diese Karte gibt es nicht mehr",
+		cardExists: "Diese Karte ist schon auf diesem Smartphone",
 	},
 	types: {
 		wifi: {

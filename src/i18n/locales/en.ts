@@ -39,6 +39,7 @@ export const en = {
 		widgetsOutdated: "Couldn’t update your widgets. They may show an older code.",
 		pinNotSaved: "The widget has no card yet. Tap it to choose one.",
 		cardMissing: "This card no longer exists",
+		cardExists: "This card is already on this phone",
 	},
 	types: {
 		wifi: {

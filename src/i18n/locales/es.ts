@@ -41,6 +41,7 @@ export const es: Locale = {
 			"No se pudieron actualizar tus widgets. Puede que muestren un código anterior.",
 		pinNotSaved: "El widget aún no tiene tarjeta. Tócalo para elegir una.",
 		cardMissing: "Esta tarjeta ya no existe",
+		cardExists: "Esta tarjeta ya está en este teléfono",
 	},
 	types: {
 		wifi: {

@@ -40,6 +40,7 @@ export const fr: Locale = {
 			"Impossible de mettre à jour vos widgets. Ils affichent peut-être un ancien code.",
 		pinNotSaved: "Le widget n’a pas encore de carte. Touchez-le pour en choisir une.",
 		cardMissing: "Cette carte n’existe plus",
+		cardExists: "Cette carte est déjà sur ce téléphone",
 	},
 	types: {
 		wifi: {

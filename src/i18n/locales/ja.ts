@@ -38,6 +38,7 @@ export const ja: Locale = {
 		widgetsOutdated: "ウィジェットを更新できませんでした。古いコードが表示される場合があります。",
 		pinNotSaved: "ウィジェットのカードが未設定です。タップして選択してください。",
 		cardMissing: "このカードは存在しません",
+		cardExists: "このカードはすでにこのデバイスにあります",
 	},
 	types: {
 		wifi: {

@@ -41,6 +41,7 @@ export const pt: Locale = {
 			"Não foi possível atualizar seus widgets. Eles podem mostrar um código antigo.",
 		pinNotSaved: "O widget ainda não tem cartão. Toque nele para escolher um.",
 		cardMissing: "Este cartão não existe mais",
+		cardExists: "Este cartão já está neste celular",
 	},
 	types: {
 		wifi: {
