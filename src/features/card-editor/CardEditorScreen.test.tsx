@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { getCode } from "@/domain/cards/content";
 import * as symbolEncoder from "@/domain/symbols/createSymbol";
@@ -158,6 +159,27 @@ it("says what a disabled Save is missing", async () => {
 	typeText("Web address", "");
 
 	expect(screen.getByText("To save, complete “Web address”")).toBeOnTheScreen();
+});
+
+it("names the colours page when an invalid colour disables Save", async () => {
+	await openFilledEditor();
+	await pressButtons("Code colours");
+
+	typeText("Code", "#12");
+	await pressButtons("Done");
+
+	expect(screen.getByText("To save, correct “Code colours”")).toBeOnTheScreen();
+});
+
+it("closes the keyboard, which would cover a toast", async () => {
+	const app = await renderApp();
+	app.services.clipboard.readText.mockResolvedValue("");
+	await pressButtons("Create", "Text");
+	const dismiss = jest.spyOn(Keyboard, "dismiss");
+
+	await pressButtons("Paste");
+
+	expect(dismiss).toHaveBeenCalled();
 });
 
 it("starts a new card with the default colours", async () => {

@@ -33,6 +33,9 @@ export function EditorFooter({ form, failure, onSave, onSaveAndScan }: EditorFoo
 	function getDisabledReason(): string | undefined {
 		if (!error) return undefined;
 		if (error.code === "formatRequired") return t("errors.formatRequired");
+		// "Code" and "Background" are labels only on the colours page.
+		if (error.code === "colorInvalid")
+			return t("editor.correctField", { field: t("colors.title") });
 		const action = error.choices ? "answer" : error.isIncomplete ? "complete" : "correct";
 		return t(`editor.${action}Field`, { field: t(`fields.${error.field as FieldName}`) });
 	}

@@ -47,8 +47,11 @@ export function EditorForm({ form, isNew, onOpenColors, onOpenExtras }: EditorFo
 	const { t } = useTranslation();
 	const { system } = useServices();
 	const [regionCode] = useState(system.getRegionCode);
-	const [editStatus, setEditStatus] = useState<"locked" | "asking" | "unlocked">("locked");
 	const { input, content } = form;
+	// A draft can have replaced the code already, and typing the original again must not hide its fields.
+	const [editStatus, setEditStatus] = useState<"locked" | "asking" | "unlocked">(
+		content?.rawCode ? "locked" : "unlocked",
+	);
 	const rawContent = content?.rawCode && editStatus !== "unlocked" ? content : null;
 	const contentFields = rawContent ? [] : listFormFields(input.type, input.payload, regionCode);
 

@@ -64,3 +64,30 @@ it.each([[["Save"]], [["Back", "Discard"]]])("removes the draft after %j", async
 
 	expect(screen.queryByText(DRAFT_NOTICE)).toBeNull();
 });
+
+describe("a restored edit of a scanned code", () => {
+	async function restoreEdit() {
+		const app = await renderApp({ dev: { scannerMode: "saeWifi" } });
+		await pressButtons("Create", "From a photo", "Save", "Loft", "Edit");
+		await pressButtons("Content", "Edit the content");
+		typeText("Network name", "Loft 2");
+		await restartProcess(app);
+		await pressButtons("Continue");
+	}
+
+	it("keeps its fields while the original value is typed again", async () => {
+		await restoreEdit();
+
+		typeText("Network name", "Loft");
+
+		expect(screen.getByLabelText("Network name")).toBeOnTheScreen();
+	});
+
+	it("locks its fields again with the saved values", async () => {
+		await restoreEdit();
+
+		await pressButtons("Use the saved values");
+
+		expect(screen.queryByLabelText("Network name")).toBeNull();
+	});
+});

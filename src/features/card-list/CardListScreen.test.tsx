@@ -8,6 +8,7 @@ import {
 	renderApp,
 	renderPhone,
 	runAndSettle,
+	typeText,
 } from "@/test/renderApp";
 
 afterEach(() => jest.restoreAllMocks());
@@ -29,6 +30,18 @@ it("mounts only the visible tiles of a large collection", async () => {
 	await renderApp({ cards: createTestCards(500), isPro: true });
 
 	expect(screen.getAllByRole("button", { name: /^Card \d+$/ }).length).toBeLessThan(30);
+});
+
+it("clears a search whose only match is renamed", async () => {
+	const cards = createTestCards(8).map((card, index) => (index ? card : { ...card, name: "Gym" }));
+	await renderApp({ cards, isPro: true });
+	typeText("Search cards", "gym");
+	await pressButtons("Gym", "Edit");
+
+	typeText("Card name", "Pool");
+	await pressButtons("Save", "Close");
+
+	expect(getButton("Pool")).toBeOnTheScreen();
 });
 
 it("offers Edit as an accessibility action on a tile", async () => {

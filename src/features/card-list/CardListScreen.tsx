@@ -12,6 +12,7 @@ import { useIsScreenVisible } from "@/components/ui/ScreenScope";
 import { SearchField } from "@/components/ui/SearchField";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useWindowArea } from "@/components/ui/windowArea";
+import type { Card } from "@/domain/cards/cardSchema";
 import { MIN_SEARCH_CARD_COUNT, searchCards } from "@/domain/cards/search";
 import { useBindings, useCards, useIsPro, useSettings, useStores } from "@/stores/AppContext";
 import { BOX_SHADOWS, CORNER_RADIUS, SIZES } from "@/theme/metrics";
@@ -39,8 +40,11 @@ type CardListScreenProps = TileActions & {
 	onSettings(): void;
 };
 
-/** The search query, which a newly added card clears so that it can be scrolled into view. */
-function useListSearch() {
+/**
+ * The search query. A newly added card clears it, so that the card can be scrolled into view, and so
+ * does an edit or a deletion that leaves no match.
+ */
+function useListSearch(cards: Card[]) {
 	const isVisible = useIsScreenVisible();
 	const lastAddition = useStore(useStores().cards, (state) => state.lastAddition);
 	const [query, setQuery] = useState("");
@@ -48,6 +52,11 @@ function useListSearch() {
 	if (isVisible && scrollTarget !== lastAddition) {
 		setScrollTarget(lastAddition);
 		setQuery("");
+	}
+	const [searchedCards, setSearchedCards] = useState(cards);
+	if (searchedCards !== cards) {
+		setSearchedCards(cards);
+		if (searchCards(cards, query).length === 0) setQuery("");
 	}
 	return { query, setQuery, scrollTarget };
 }
@@ -62,7 +71,7 @@ export function CardListScreen(props: CardListScreenProps) {
 	const bottomInset = useSafeAreaInsets().bottom;
 	const area = useWindowArea();
 	const metrics = calculateGridMetrics(area);
-	const { query: typedQuery, setQuery, scrollTarget } = useListSearch();
+	const { query: typedQuery, setQuery, scrollTarget } = useListSearch(cards);
 
 	const hasCards = cards.length > 0;
 	const hasSearch = cards.length >= MIN_SEARCH_CARD_COUNT;

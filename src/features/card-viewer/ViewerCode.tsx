@@ -40,7 +40,7 @@ export function ViewerCode({ card, layout, textColor, isReduced, onToggleSize }:
 				width={width}
 				barHeight={(codeHeight * width) / codeWidth}
 				fallback={
-					<Text isCentered style={{ color: textColor }}>
+					<Text isCentered style={[styles.advice, { color: textColor }]}>
 						{t("viewer.tooWide")}
 					</Text>
 				}
@@ -51,4 +51,5 @@ export function ViewerCode({ card, layout, textColor, isReduced, onToggleSize }:
 
 const styles = StyleSheet.create({
 	code: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
+	advice: { paddingHorizontal: SIZES.screenMargin },
 });

@@ -74,7 +74,7 @@ export function UpgradeScreen({ reason, onClose, onContinue }: UpgradeScreenProp
 					<RowContent
 						icon="widgets"
 						title={t("upgrade.unlimitedWidgets")}
-						subtitle={t("upgrade.freeIncludes", { limit: FREE_WIDGET_LIMIT, getExcessCardCount })}
+						subtitle={t("upgrade.freeIncludes", { limit: FREE_WIDGET_LIMIT })}
 						trailing={trailing}
 					/>
 					<RowContent
