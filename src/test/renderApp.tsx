@@ -52,6 +52,10 @@ export async function pressButtons(...names: string[]): Promise<void> {
 	for (const name of names) await runAndSettle(() => fireEvent.press(getButton(name)));
 }
 
+export function selectOption(name: string): void {
+	fireEvent.press(screen.getByRole("radio", { name }));
+}
+
 export function typeText(label: string, text: string): void {
 	fireEvent.changeText(screen.getByLabelText(label), text);
 }
