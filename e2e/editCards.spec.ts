@@ -101,6 +101,8 @@ test.describe("drafts", () => {
 });
 
 test.describe("a double tap", () => {
+	test.beforeEach(({ page }) => page.clock.install());
+
 	test("on Keep editing does not press Save", async ({ app }) => {
 		await typeNewText(app);
 		await app.pressBack();

@@ -19,7 +19,7 @@ const DEV_STATE_KEY = "dev\\state";
 const LONG_PRESS_MS = 700;
 
 /** Within Android's 300 ms, and longer than a sheet takes to close. */
-const DOUBLE_TAP_INTERVAL_MS = 230;
+const DOUBLE_TAP_INTERVAL_MS = 290;
 
 /** Operates the development entry as a user does. It only ever finds what is visible. */
 export class AppDriver {
@@ -124,16 +124,19 @@ export class AppDriver {
 		await this.getButton(cardName).click({ delay: LONG_PRESS_MS });
 	}
 
-	/** Taps the centre of a button twice, whatever is there by the second tap. */
+	/** Taps the centre of a button twice, whatever is there by the second tap. It needs an installed clock. */
 	async doubleTapButton(name: string) {
 		const button = this.getButton(name);
 		await button.click({ trial: true });
 		const box = await button.boundingBox();
 		if (!box) throw new Error(`button "${name}" is not visible`);
 		const tapCentre = () => this.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+		// With a paused clock, the interval does not depend on the machine's load.
+		await this.page.clock.pauseAt(Date.now() + 60_000);
 		await tapCentre();
-		await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+		await this.page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
 		await tapCentre();
+		await this.page.clock.resume();
 	}
 
 	async pressBack() {
