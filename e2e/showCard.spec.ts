@@ -86,7 +86,7 @@ test("a rotated barcode stays along the long edge when the phone turns", async (
 
 	await page.setViewportSize({ width: 844, height: 390 });
 
-	await expect.poll(async () => (await code.boundingBox()).width).toBeCloseTo(844);
+	await expect.poll(async () => (await code.boundingBox())?.width).toBeCloseTo(844);
 });
 
 test("a card's rotation is remembered after a restart", async ({ app, page }) => {

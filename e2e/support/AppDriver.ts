@@ -21,6 +21,9 @@ const LONG_PRESS_MS = 700;
 /** Within Android's 300 ms, and longer than a sheet takes to close. */
 const DOUBLE_TAP_INTERVAL_MS = 290;
 
+/** Longer than any animation, and than the guard of an earlier tap. */
+const SETTLING_MS = 1000;
+
 /** Operates the development entry as a user does. It only ever finds what is visible. */
 export class AppDriver {
 	constructor(readonly page: Page) {}
@@ -127,12 +130,13 @@ export class AppDriver {
 	/** Taps the centre of a button twice, whatever is there by the second tap. It needs an installed clock. */
 	async doubleTapButton(name: string) {
 		const button = this.getButton(name);
-		await button.click({ trial: true });
+		await expect(button).toBeInViewport({ ratio: 1 });
+		// With a paused clock, the interval does not depend on the machine's load.
+		await this.page.clock.pauseAt(Date.now() + 60_000);
+		await this.page.clock.runFor(SETTLING_MS);
 		const box = await button.boundingBox();
 		if (!box) throw new Error(`button "${name}" is not visible`);
 		const tapCentre = () => this.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
-		// With a paused clock, the interval does not depend on the machine's load.
-		await this.page.clock.pauseAt(Date.now() + 60_000);
 		await tapCentre();
 		await this.page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
 		await tapCentre();
