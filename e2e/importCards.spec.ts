@@ -40,6 +40,14 @@ test("a backup gives the same cards, in order, on a new phone", async ({ app, pa
 	expect(await app.readStoredCards()).toEqual(cards);
 });
 
+test("a backup warns that it includes passwords", async ({ app }) => {
+	await app.startApp({ cards: createTestCards(1) });
+
+	await app.tapButtons("Settings", "Back up to a file");
+
+	await expect(app.getText(/includes your WiFi passwords/)).toBeVisible();
+});
+
 test("a repeated import adds nothing", async ({ app }) => {
 	await app.startApp({ isPro: true });
 	await app.importFile(createCatimaZip());

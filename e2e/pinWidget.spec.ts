@@ -50,6 +50,15 @@ test("a pinned card's tile is marked", async ({ app, page }) => {
 	await expect(page.getByTestId("widget-marker")).toBeVisible();
 });
 
+test("the widget hint goes once a card is pinned", async ({ app }) => {
+	await pinBarcode(app);
+
+	await app.tapButtons("Close");
+
+	await expect(app.getButton("Gym")).toBeVisible();
+	await expect(app.getButton("Put a card on your home screen")).toBeHidden();
+});
+
 test("a full disk is reported, and no empty widget is placed", async ({ app }) => {
 	await pinBarcode(app, { isDiskFull: true });
 

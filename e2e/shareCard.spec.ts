@@ -50,12 +50,20 @@ test("Share offers a 1024 px PNG of the code in the card's colours", async ({ ap
 	const bytes = await shareImage(app);
 
 	const image = PNG.sync.read(bytes);
-	const moduleSize = 1024 / (wifiCard.symbol.columnCount + 8);
-	const readModule = (index) =>
-		readPixel(image, ...Array(2).fill(Math.round((index + 0.5) * moduleSize)));
+	const quietZoneEnd = Math.floor((4 * 1024) / (wifiCard.symbol.columnCount + 8));
 	expect([image.width, image.height]).toEqual([1024, 1024]);
-	expect([0, 3, 4].map(readModule)).toEqual([wifiCard.bgColor, wifiCard.bgColor, wifiCard.fgColor]);
+	expect(
+		[0, quietZoneEnd - 1, quietZoneEnd + 1].map((offset) => readPixel(image, offset, offset)),
+	).toEqual([wifiCard.bgColor, wifiCard.bgColor, wifiCard.fgColor]);
 	expect(await decodeImage(bytes)).toBe(getEncodedText(wifiCard));
+});
+
+test("a shared EAN-13 is 1024 px wide", async ({ app }) => {
+	await app.openViewer(createTestCard(SAMPLE_CONTENTS.ean13));
+
+	const bytes = await shareImage(app);
+
+	expect(PNG.sync.read(bytes).width).toBe(1024);
 });
 
 test("the shared image is named after the card", async ({ app }) => {

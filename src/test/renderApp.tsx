@@ -63,3 +63,10 @@ export function typeText(label: string, text: string): void {
 export function setForeground({ devStore }: FakePhone, foreground: DevState["foreground"]) {
 	return runAndSettle(() => devStore.setState({ foreground }));
 }
+
+/** Starts an empty app and opens the editor of a new card. */
+export async function openForm(typeLabel: string) {
+	const app = await renderApp();
+	await pressButtons("Create", typeLabel);
+	return app;
+}

@@ -3,21 +3,15 @@ import { getEncodedText } from "@/domain/cards/content";
 import {
 	advanceTime,
 	getButton,
+	openForm,
 	pressButtons,
-	renderApp,
 	selectOption,
 	typeText,
 } from "@/test/renderApp";
 
-async function openBarcodeForm() {
-	const app = await renderApp();
-	await pressButtons("Create", "Barcode");
-	return app;
-}
-
 describe("a question", () => {
 	async function typeAmbiguousNumber() {
-		const app = await openBarcodeForm();
+		const app = await openForm("Barcode");
 		typeText("Card name", "Gift");
 		typeText("Number", "GIFT 4912");
 		await advanceTime(1000);
@@ -45,7 +39,7 @@ describe("a question", () => {
 
 describe("the barcode form", () => {
 	it("offers all 13 formats under More formats", async () => {
-		await openBarcodeForm();
+		await openForm("Barcode");
 
 		await pressButtons("More formats");
 
@@ -54,7 +48,7 @@ describe("the barcode form", () => {
 	});
 
 	it("keeps the user's format when the number suggests another", async () => {
-		await openBarcodeForm();
+		await openForm("Barcode");
 		selectOption("Code 128");
 
 		typeText("Number", "4006381333931");
@@ -64,7 +58,7 @@ describe("the barcode form", () => {
 	});
 
 	it("uses a number pad for a numeric format", async () => {
-		await openBarcodeForm();
+		await openForm("Barcode");
 
 		selectOption("EAN-8");
 
@@ -72,7 +66,7 @@ describe("the barcode form", () => {
 	});
 
 	it("switches to UPC-A in one tap", async () => {
-		const app = await openBarcodeForm();
+		const app = await openForm("Barcode");
 		typeText("Card name", "Store");
 		selectOption("EAN-13");
 		typeText("Number", "412345678903");

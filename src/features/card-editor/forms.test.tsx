@@ -4,17 +4,12 @@ import { getEncodedText } from "@/domain/cards/content";
 import {
 	advanceTime,
 	getButton,
+	openForm,
 	pressButtons,
 	renderApp,
 	selectOption,
 	typeText,
 } from "@/test/renderApp";
-
-async function openForm(typeLabel) {
-	const app = await renderApp();
-	await pressButtons("Create", typeLabel);
-	return app;
-}
 
 const getField = (label) => screen.getByLabelText(label);
 
